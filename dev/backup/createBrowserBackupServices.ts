@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../src/services/backup';
+
+export function createBrowserBackupServices(parameters: URLSearchParams): BackupServices {
+    return {};
+}

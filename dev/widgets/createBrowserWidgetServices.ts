@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../src/services/widgets';
+
+export function createBrowserWidgetServices(parameters: URLSearchParams): WidgetServices {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupServices } from '../../backup';
+
+export function createDeviceBackupServices(): BackupServices {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { ImageServices } from '../../images';
+
+export function createDeviceImageServices(): ImageServices {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { SyncServices } from '../../sync';
+
+export function createDeviceSyncServices(): SyncServices {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetServices } from '../../widgets';
+
+export function createDeviceWidgetServices(): WidgetServices {
+    return {};
+}

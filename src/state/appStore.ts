@@ -1,0 +1,45 @@
+import type { Unsubscribe } from '../services/core';
+import type { Services } from '../services/services';
+import { type BackupController, createBackupController } from './backup/backupController';
+import { type BillingController, createBillingController } from './billing/billingController';
+import { type CardActions, createCardActions } from './cardActions';
+import { type CoreStore, createCoreStore } from './coreStore';
+import { createGoalController, type GoalController } from './goals/goalController';
+import { createImageController, type ImageController } from './images/imageController';
+import { createSyncController, type SyncController } from './sync/syncController';
+import { createWidgetController, type WidgetController } from './widgets/widgetController';
+
+export interface AppStore extends CoreStore {
+    cardActions: CardActions;
+    backup: BackupController;
+    billing: BillingController;
+    goals: GoalController;
+    images: ImageController;
+    sync: SyncController;
+    widgets: WidgetController;
+    /** Starts the timers and subscriptions. The returned function stops them. */
+    start(): Unsubscribe;
+}
+
+/** Builds the store outside React, so that a background task can use it too. */
+export function createAppStore(services: Services): AppStore {
+    const store = createCoreStore(services);
+    const cardActions = createCardActions(store, services.system);
+    const context = { services, store, cardActions };
+    const billing = createBillingController(context);
+    const controllers = {
+        billing,
+        backup: createBackupController(context),
+        goals: createGoalController(context),
+        images: createImageController(context),
+        widgets: createWidgetController(context),
+        sync: createSyncController(context, billing),
+    };
+
+    function start(): Unsubscribe {
+        const stopFunctions = Object.values(controllers).map((controller) => controller.start());
+        return () => stopFunctions.forEach((stop) => stop());
+    }
+
+    return { ...store, cardActions, ...controllers, start };
+}
