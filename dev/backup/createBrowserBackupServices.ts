@@ -1,5 +1,6 @@
 import type { BackupServices } from '../../src/services/backup';
+import { FakeBrowserBackupFiles } from './FakeBrowserBackupFiles';
 
-export function createBrowserBackupServices(parameters: URLSearchParams): BackupServices {
-    return {};
+export function createBrowserBackupServices(_parameters: URLSearchParams): BackupServices {
+    return { backupFiles: new FakeBrowserBackupFiles() };
 }

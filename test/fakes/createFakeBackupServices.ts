@@ -1,3 +1,5 @@
+import { FakeBackupFiles } from './FakeBackupFiles';
+
 export function createFakeBackupServices() {
-    return {};
+    return { backupFiles: new FakeBackupFiles() };
 }
