@@ -1,3 +1,6 @@
+import { FakeBilling } from '../../dev/billing/FakeBilling';
+import { TEST_TIME } from './FakeSystem';
+
 export function createFakeBillingServices() {
-    return {};
+    return { billing: new FakeBilling({ getTime: () => TEST_TIME }) };
 }
