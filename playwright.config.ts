@@ -2,16 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/findChromium';
 
-const EXPORT_DIRECTORY = 'dist';
 const EXPORT_PORT = Number(process.env.DAUBLY_TEST_PORT ?? 8089);
-const EXPORT_URL = `http://localhost:${EXPORT_PORT}`;
+const EXPORT_URL = `http://127.0.0.1:${EXPORT_PORT}`;
 
 /** Exports the dev entry for the web and serves it. Setting `DAUBLY_URL` tests a running dev server instead. */
 const EXPORT_SERVER = {
-    command: [
-        `npx expo export dev --platform web --output-dir ${EXPORT_DIRECTORY}`,
-        `npx expo serve dev --port ${EXPORT_PORT}`,
-    ].join(' && '),
+    command: `npx expo export dev --platform web && node scripts/serveDirectory.mjs dev/dist ${EXPORT_PORT}`,
     url: EXPORT_URL,
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     timeout: 600_000,

@@ -9,7 +9,7 @@ const MACOS_PATHS = [
 
 /** Returns the path of the system's Chromium: `CHROMIUM_PATH` if it is set, else the first one on PATH. */
 export function findChromium(): string {
-    const directories = (process.env.PATH ?? '').split(path.delimiter);
+    const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
     const candidates = COMMAND_NAMES.flatMap((name) => directories.map((directory) => path.join(directory, name)));
     const executablePath = process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync);
     if (executablePath === undefined) {
