@@ -1,0 +1,37 @@
+const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
+/** Control characters, byte order marks, zero-width spaces, direction marks and attachment placeholders. */
+const INVISIBLE_CHARACTER = /(?![\t\n])[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF\uFFFC]/gu;
+
+/** Word copies its second-level bullet as the letter `o` and a tab. */
+const WORD_LETTER_BULLET = /^[ \t]*[o§]\t/gm;
+
+const MARKDOWN_TABLE_ROW = /^ *\|(.*)\| *$/gm;
+
+/** Returns `source` with `\n` line breaks, without invisible characters, and with Markdown tables tab-separated. */
+export function normalizeListText(source: string): string {
+    return source
+        .replace(LINE_BREAK, '\n')
+        .replace(INVISIBLE_CHARACTER, '')
+        .replace(WORD_LETTER_BULLET, '• ')
+        .replace(MARKDOWN_TABLE_ROW, (_, cells: string) => cells.replaceAll('|', '\t'))
+        .normalize('NFC');
+}
+
+/**
+ * Splits normalized text into rows of cells. A cell that is quoted from end to end may hold delimiters, line breaks
+ * and doubled quotes, as spreadsheets write them. Any other quote is part of the text.
+ */
+export function splitRows(text: string, delimiter: string): string[][] {
+    const cellPattern = new RegExp(`(?:"((?:[^"]|""){0,1000})"|([^${delimiter}\\n]*))([${delimiter}\\n])`, 'g');
+    const rows: string[][] = [];
+    let cells: string[] = [];
+    for (const [, quotedText, plainText = '', terminator] of `${text}\n`.matchAll(cellPattern)) {
+        cells.push(quotedText?.replaceAll('""', '"') ?? plainText);
+        if (terminator === '\n') {
+            rows.push(cells);
+            cells = [];
+        }
+    }
+    return rows;
+}
