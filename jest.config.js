@@ -10,6 +10,8 @@ const nativePackages = [
     'lucide-react-native',
     'i18n-js',
     'make-plural',
+    'linebreak',
+    'unicode-trie',
 ];
 
 const sharedOptions = {
@@ -26,7 +28,14 @@ module.exports = {
             displayName: 'logic',
             testEnvironment: 'node',
             testMatch: ['**/*.test.ts'],
-            testPathIgnorePatterns: ['/node_modules/', '/src/services/device/', '/test/native/', '/test/desktop/'],
+            testPathIgnorePatterns: [
+                '/node_modules/',
+                '/src/services/device/',
+                '/test/native/',
+                '/test/desktop/',
+                '/test/prebuild/',
+                '/test/bundle/',
+            ],
         },
         {
             ...sharedOptions,

@@ -66,6 +66,7 @@ export function createCardDocument(details: CardDetails, context: NewCardContext
         createdAt: now,
         updatedAt: now,
         deletedAt: null,
+        restoredAt: null,
     };
     return { card, squares };
 }

@@ -7,8 +7,9 @@ import type { CardDocument, Timestamp } from './types';
 export const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 const PURGED_DATE = '1970-01-01';
 
+/** `deletedAt` is never before `restoredAt`, so a slow clock cannot make a deletion look older than a restore. */
 export function markDeleted(document: CardDocument, now: Timestamp): CardDocument {
-    return updateCard(document, { deletedAt: now }, now);
+    return updateCard(document, { deletedAt: Math.max(now, document.card.restoredAt ?? 0) }, now);
 }
 
 export function isPurged(document: CardDocument): boolean {
@@ -39,6 +40,7 @@ export function createPurgedDocument(cardId: string, deletedAt: Timestamp): Card
             createdAt: deletedAt,
             updatedAt: deletedAt,
             deletedAt,
+            restoredAt: null,
         },
         squares: [],
     };

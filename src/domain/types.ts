@@ -40,6 +40,8 @@ export interface Card extends CardDetails, CardStyle {
     createdAt: Timestamp;
     updatedAt: Timestamp;
     deletedAt: Timestamp | null;
+    /** When a backup last brought the card back. A deletion from before that time does not remove it. */
+    restoredAt: Timestamp | null;
 }
 
 export interface SquareContent {

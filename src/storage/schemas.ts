@@ -50,6 +50,7 @@ const cardSchema = v.object({
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
     deletedAt: v.nullable(timestampSchema),
+    restoredAt: v.nullish(timestampSchema, null),
 });
 
 const squareSchema = v.object({
