@@ -1,5 +1,11 @@
+import { Platform } from 'react-native';
+
+import { getHomeWidgetsModule } from '../../../../modules/home-widgets';
+import { getLockScreenModule } from '../../../../modules/lock-screen';
 import type { WidgetServices } from '../../widgets';
+import { createAppGroupServices } from './createAppGroupServices';
 
 export function createDeviceWidgetServices(): WidgetServices {
-    return {};
+    if (Platform.OS === 'ios') return { ...createAppGroupServices(), lockScreen: null };
+    return { widgetHost: getHomeWidgetsModule(), automationFiles: null, lockScreen: getLockScreenModule() };
 }
