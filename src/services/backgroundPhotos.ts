@@ -15,3 +15,6 @@ export interface BackgroundPhotoService extends PhotoFiles {
     /** Resolves to a URI for an image view, or to null when the file is missing. */
     getPhotoUri(fileName: string): Promise<string | null>;
 }
+
+/** From 0 to 1. */
+export const PHOTO_JPEG_QUALITY = 0.85;

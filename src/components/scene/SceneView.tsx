@@ -1,9 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import type { Scene, Shape } from '../../scene/types';
-import { ShapeList } from './ShapeList';
+import type { Scene } from '../../scene/types';
+import { ShapeLayer } from './ShapeLayer';
 
 interface SceneViewProps {
     scene: Scene;
@@ -15,25 +14,13 @@ interface SceneViewProps {
     onPhotoError?: () => void;
 }
 
-interface ShapeLayerProps {
-    shapes: readonly Shape[];
-    viewBox: string;
-}
-
-const ShapeLayer = memo(function ShapeLayer({ shapes, viewBox }: ShapeLayerProps): ReactElement {
-    return (
-        <Svg style={StyleSheet.absoluteFill} width='100%' height='100%' viewBox={viewBox} preserveAspectRatio='none'>
-            <ShapeList shapes={shapes} />
-        </Svg>
-    );
-});
-
-/** The photo is a React Native image between two SVG layers: an SVG image reports no load event on Android. */
+/** The photo is a React Native image between two SVG layers: an SVG image reports no cached load on Android. */
 export function SceneView({ scene, width, photoUri, onPhotoLoad, onPhotoError }: SceneViewProps): ReactElement {
-    const viewBox = `0 0 ${scene.width} ${scene.height}`;
+    const zoom = width / scene.width;
+    const layerProps = { width: scene.width, height: scene.height, zoom };
     return (
-        <View aria-hidden style={{ width, height: (width * scene.height) / scene.width }}>
-            <ShapeLayer shapes={scene.backdrop} viewBox={viewBox} />
+        <View aria-hidden style={{ width, height: scene.height * zoom }}>
+            <ShapeLayer shapes={scene.backdrop} {...layerProps} />
             {scene.photo && photoUri ? (
                 <Image
                     source={{ uri: photoUri }}
@@ -44,7 +31,7 @@ export function SceneView({ scene, width, photoUri, onPhotoLoad, onPhotoError }:
                     onError={onPhotoError}
                 />
             ) : null}
-            <ShapeLayer shapes={scene.shapes} viewBox={viewBox} />
+            <ShapeLayer shapes={scene.shapes} {...layerProps} />
         </View>
     );
 }
