@@ -1,10 +1,75 @@
+import { isAllowed } from '../../domain/access';
+import { addPlacedGoals, type NewGoal, type PlacedGoal, placeGoals, removePlacedGoals } from '../../domain/addGoals';
+import { getFirstOrder, validateCardDetails } from '../../domain/card';
+import { createNextDocument, type NextCardOptions } from '../../domain/nextPeriod';
+import { translate } from '../../i18n/translate';
 import type { Unsubscribe } from '../../services/core';
+import type { ActionResult } from '../cardActions';
 import type { ControllerContext } from '../controllerContext';
 
+export type AddGoalsResult = { status: ActionResult; placedGoals: PlacedGoal[] };
+
+export type NextPeriodResult = { status: 'applied'; cardId: string } | { status: Exclude<ActionResult, 'applied'> };
+
 export interface GoalController {
+    /** Fills the empty squares in order and never overwrites one. */
+    addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult;
+    /** Reverts `addGoals`, except for the squares that have changed since. */
+    removeGoals(cardId: string, placedGoals: readonly PlacedGoal[]): void;
+    /** Adds the goals and shows a toast with Undo. */
+    addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult;
+    /** Creates the card that follows `cardId`. When the plan allows no further card, it replaces `cardId`. */
+    startNextPeriod(cardId: string, options: NextCardOptions): Promise<NextPeriodResult>;
     start(): Unsubscribe;
 }
 
-export function createGoalController(context: ControllerContext): GoalController {
-    return { start: () => () => undefined };
+export function createGoalController({ services, store, cardActions }: ControllerContext): GoalController {
+    const { system } = services;
+
+    function addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult {
+        let placedGoals: PlacedGoal[] = [];
+        const status = cardActions.editDocument(cardId, (document, now) => {
+            placedGoals = placeGoals(document, goals);
+            return addPlacedGoals(document, placedGoals, now);
+        });
+        return { status, placedGoals };
+    }
+
+    function removeGoals(cardId: string, placedGoals: readonly PlacedGoal[]): void {
+        cardActions.editDocument(cardId, (document, now) => removePlacedGoals(document, placedGoals, now));
+    }
+
+    function addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult {
+        const { status, placedGoals } = addGoals(cardId, goals);
+        if (placedGoals.length > 0) {
+            store.showToast({
+                message: translate('goals.added', { count: placedGoals.length }),
+                action: { label: translate('common.undo'), onPress: () => removeGoals(cardId, placedGoals) },
+            });
+        }
+        return status;
+    }
+
+    async function startNextPeriod(cardId: string, options: NextCardOptions): Promise<NextPeriodResult> {
+        const previous = store.getDocument(cardId);
+        if (previous?.card.deletedAt !== null) return { status: 'notFound' };
+        const state = store.state.getState();
+        if (!isAllowed({ type: 'editCard', cardId }, state)) return { status: 'needsPro' };
+
+        const document = createNextDocument(previous, options, {
+            order: getFirstOrder(state.cards),
+            now: system.getTime(),
+            createId: system.createId,
+        });
+        if (Object.keys(validateCardDetails(document.card)).length > 0) return { status: 'invalid' };
+
+        const write = store.saveDocuments([document]);
+        if (state.settings.widgetCardId === cardId) void store.updateSettings({ widgetCardId: document.card.id });
+        // The old card is deleted only once the new one is stored, so a failed write cannot lose both.
+        const isStored = await write;
+        if (isStored && !isAllowed({ type: 'createCard' }, state)) cardActions.deleteCard(cardId);
+        return { status: 'applied', cardId: document.card.id };
+    }
+
+    return { addGoals, removeGoals, addGoalsWithUndo, startNextPeriod, start: () => () => undefined };
 }
