@@ -1,7 +1,15 @@
-export const CLOUD_ERROR_CODES = ['offline', 'signedOut', 'noDirectory', 'storageFull', 'accessLost'] as const;
+export const CLOUD_ERROR_CODES = [
+    'offline',
+    'signedOut',
+    'noDirectory',
+    'storageFull',
+    'accessLost',
+    'accountChanged',
+    'cancelled',
+] as const;
 export type CloudErrorCode = (typeof CLOUD_ERROR_CODES)[number];
 
-/** A failure of the whole cloud directory whose cause the user can be told. */
+/** A failure that ends a sync, as opposed to the failure of one file. */
 export class CloudError extends Error {
     readonly code: CloudErrorCode;
 
