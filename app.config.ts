@@ -94,26 +94,45 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         slug: 'daubly',
         version,
         scheme: identifiers.urlScheme,
-        // iPads and large Android screens rotate regardless.
+        // Applies to phones: iPads rotate regardless, and so do Android tablets from Android 16.
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
         backgroundColor: BACKGROUND_COLOR,
+        web: { favicon: resolvePath('assets/favicon.png') },
         ios: {
             bundleIdentifier: identifiers.applicationId,
             buildNumber: '1',
             appleTeamId: process.env.APPLE_TEAM_ID,
             supportsTablet: true,
+            icon: {
+                light: resolvePath('assets/icon.png'),
+                dark: resolvePath('assets/mark.png'),
+                tinted: resolvePath('assets/icon-tinted.png'),
+            },
             config: { usesNonExemptEncryption: false },
             entitlements: { 'com.apple.security.application-groups': [identifiers.appGroup], ...ICLOUD_ENTITLEMENTS },
-            infoPlist: { NSUbiquitousContainers: UBIQUITOUS_CONTAINERS },
+            infoPlist: {
+                // Swift reads this key. It is not called AppGroupIdentifier, which would make MMKV move its stores.
+                DaublyAppGroup: identifiers.appGroup,
+                NSUbiquitousContainers: UBIQUITOUS_CONTAINERS,
+            },
             privacyManifests: PRIVACY_MANIFEST,
         },
         android: {
             package: identifiers.applicationId,
             versionCode: 1,
+            icon: resolvePath('assets/icon.png'),
+            adaptiveIcon: {
+                backgroundImage: resolvePath('assets/adaptive-background.png'),
+                foregroundImage: resolvePath('assets/adaptive-foreground.png'),
+                monochromeImage: resolvePath('assets/adaptive-monochrome.png'),
+            },
             blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
         },
+        // An App Intent must be compiled into the app target, not into a pod.
+        experiments: { inlineModules: { watchedDirectories: ['app-intents'] } },
         plugins: [
+            '@bacons/apple-targets',
             'expo-background-task',
             ['expo-build-properties', { ios: { enableSceneSupport: true } }],
             ['expo-font', FONT_OPTIONS],
@@ -131,6 +150,11 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
                 },
             ],
             ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+            // Android masks the splash image to a circle of 192 dp, which the mark fits at this width.
+            [
+                'expo-splash-screen',
+                { image: resolvePath('assets/mark.png'), imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
+            ],
             resolvePath('plugins/withAndroidBackupRules.ts'),
         ],
     };
