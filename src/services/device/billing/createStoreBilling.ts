@@ -1,9 +1,9 @@
 import type { StoreBillingModule } from '../../../../modules/store-billing';
-import { type Entitlement, hasActiveStatus } from '../../../domain/entitlement';
+import type { Entitlement } from '../../../domain/entitlement';
 import { PRODUCT_IDS } from '../../../domain/product';
 import type { Timestamp } from '../../../domain/types';
 import type { Billing } from '../../billing';
-import { toEntitlement, toProducts } from './storeMapping';
+import { isRenewalUnknown, toEntitlement, toProducts } from './storeMapping';
 
 export interface StoreBillingDependencies {
     nativeModule: StoreBillingModule;
@@ -19,10 +19,15 @@ export function createStoreBilling({ nativeModule, isOnline, getTime }: StoreBil
      * Only Lifetime depends on neither, so any other offline answer is an error and the app's own cache applies.
      */
     async function currentEntitlement(): Promise<Entitlement> {
-        const entitlement = toEntitlement(await nativeModule.getPurchases(productIds), getTime());
-        const hasLifetime = entitlement.plan === 'lifetime' && hasActiveStatus(entitlement);
-        if (hasLifetime || (await isOnline())) return entitlement;
-        throw new Error(`The device is offline, so status=${entitlement.status} cannot be confirmed`);
+        const purchases = await nativeModule.getPurchases(productIds);
+        const entitlement = toEntitlement(purchases, getTime());
+        const { plan, status, transactionId } = entitlement;
+        if (plan === 'lifetime' && status === 'active') return entitlement;
+        if (!(await isOnline())) throw new Error(`The device is offline, so status=${status} cannot be confirmed`);
+        if (purchases.some((purchase) => purchase.transactionId === transactionId && isRenewalUnknown(purchase))) {
+            throw new Error(`The App Store returned no renewal state for the expired plan=${plan}`);
+        }
+        return entitlement;
     }
 
     return {

@@ -45,6 +45,12 @@ function getAppStoreTerms(purchase: AppStorePurchase): PurchaseTerms {
     return { status: purchase.isIntroductoryOffer ? 'trial' : 'active', expiresAt, willRenew };
 }
 
+/** Returns whether a subscription is past its date on the device while the App Store's view of it is unavailable. */
+export function isRenewalUnknown(purchase: StorePurchase): boolean {
+    if (purchase.store !== 'appStore' || purchase.isCurrentEntitlement) return false;
+    return purchase.expiresAt !== undefined && purchase.revokedAt === undefined && purchase.renewalState === undefined;
+}
+
 /** Google Play's client reports no expiry, trial or grace period. */
 function getPlayStoreTerms({ isSuspended, isAutoRenewing }: PlayStorePurchase): PurchaseTerms {
     if (isSuspended) return { status: 'expired', expiresAt: null, willRenew: false };
