@@ -8,6 +8,9 @@ const WORD_LETTER_BULLET = /^[ \t]*[o§]\t/gm;
 
 const MARKDOWN_TABLE_ROW = /^ *\|(.*)\| *$/gm;
 
+/** The width of the smallest card. */
+const MIN_GRID_COLUMN_COUNT = 3;
+
 /** Returns `source` with `\n` line breaks, without invisible characters, and with Markdown tables tab-separated. */
 export function normalizeListText(source: string): string {
     return source
@@ -34,4 +37,18 @@ export function splitRows(text: string, delimiter: string): string[][] {
         }
     }
     return rows;
+}
+
+/** Returns the comma or semicolon of a grid that was saved as CSV, and otherwise the tab of copied cells. */
+export function findGridDelimiter(text: string): string {
+    return [';', ','].find((delimiter) => !text.includes('\t') && isGrid(splitRows(text, delimiter))) ?? '\t';
+}
+
+/** True for rows of equal width in which no delimiter precedes a space, as in prose, or splits a number. */
+function isGrid(allRows: string[][]): boolean {
+    const rows = allRows.filter((cells) => cells.join('').trim() !== '');
+    const columnCount = rows[0]?.length ?? 0;
+    const isGridRow = (cells: string[]): boolean =>
+        cells.length === columnCount && !/\t |\d\t\d{3}\b/.test(cells.join('\t'));
+    return rows.length > 1 && columnCount >= MIN_GRID_COLUMN_COUNT && rows.every(isGridRow);
 }

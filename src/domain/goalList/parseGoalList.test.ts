@@ -117,6 +117,24 @@ describe('spreadsheet cells', () => {
         expect(getGoalTexts(`${FIRST}\t${SECOND}\r\n\t${THIRD}\r\n`)).toEqual(GOALS);
     });
 
+    it.each([
+        ['commas', `"${FIRST}","${SECOND}",${THIRD}\r\nRun,,Swim\r\n`],
+        ['semicolons', `${FIRST};${SECOND};${THIRD}\r\nRun;;Swim\r\n`],
+    ])('reads a grid saved with %s', (_, source) => {
+        expect(getGoalTexts(source)).toEqual([...GOALS, 'Run', 'Swim']);
+    });
+
+    it.each(['Eat, pray, love\nSwim, bike, run', 'Save $1,000,000\nTake 3,650,000 steps'])(
+        'does not read %j as a grid',
+        (source) => {
+            expect(getGoalTexts(source)).toEqual(source.split('\n'));
+        },
+    );
+
+    it('reads a bold cell of a grid as a goal', () => {
+        expect(getGoalTexts('**Run**\tSwim')).toEqual(['Run', 'Swim']);
+    });
+
     it('reads a quoted cell with a line break and quotes as one goal', () => {
         expect(getGoalTexts('"Read\r\n""Dune"""\tSwim')).toEqual(['Read "Dune"', 'Swim']);
     });

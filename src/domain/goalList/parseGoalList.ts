@@ -1,6 +1,6 @@
 import { normalizeLine } from '../text';
 import { type ListItem, parseListItem } from './listMarkers';
-import { normalizeListText, splitRows } from './listRows';
+import { findGridDelimiter, normalizeListText, splitRows } from './listRows';
 import {
     findTableColumns,
     isDoneStatus,
@@ -37,7 +37,7 @@ interface ListRow {
 /** Reads a list or spreadsheet cells in row-major order. Only markers, dividers and blank lines yield no entry. */
 export function parseGoalList(source: string): ListEntry[] {
     const text = normalizeListText(source);
-    return parseTable(text) ?? parseRows(splitRows(text, '\t'));
+    return parseTable(text) ?? parseRows(splitRows(text, findGridDelimiter(text)));
 }
 
 /** Returns `source` with one goal a line when it is a single line of comma-separated goals, otherwise null. */
@@ -92,7 +92,7 @@ function parseRows(cellRows: string[][]): ListEntry[] {
     return rows.flatMap((row, index) => {
         const isHeadingRow = index === 0 ? isTitleRow(rows, isMarkedList) : isSectionRow(rows, index, isMarkedList);
         return row.items.map(({ text, done, hasHeadingSyntax }, itemIndex): ListEntry => {
-            const isHeading = isHeadingRow || hasHeadingSyntax;
+            const isHeading = isHeadingRow || (hasHeadingSyntax && row.items.length === 1);
             const kind = isFreeSpace(text) ? 'freeSpace' : isHeading ? 'heading' : 'goal';
             return { kind, text, done, otherCells: itemIndex === 0 ? row.otherCells : [] };
         });
