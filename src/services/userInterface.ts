@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { CalendarDate } from '../domain/types';
 import type { Unsubscribe } from './core';
@@ -27,4 +27,6 @@ export interface InterfaceServices {
     links: LinkService;
     haptics: HapticsService;
     DateInput: ComponentType<DateInputProps>;
+    /** Supplies the frame and insets contexts of react-native-safe-area-context. */
+    SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

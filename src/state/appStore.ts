@@ -6,11 +6,14 @@ import { type CardActions, createCardActions } from './cardActions';
 import { type CoreStore, createCoreStore } from './coreStore';
 import { createGoalController, type GoalController } from './goals/goalController';
 import { createImageController, type ImageController } from './images/imageController';
+import { startMaintenance } from './maintenance';
+import { createSquareActions, type SquareActions } from './squareActions';
 import { createSyncController, type SyncController } from './sync/syncController';
 import { createWidgetController, type WidgetController } from './widgets/widgetController';
 
 export interface AppStore extends CoreStore {
     cardActions: CardActions;
+    squareActions: SquareActions;
     backup: BackupController;
     billing: BillingController;
     goals: GoalController;
@@ -37,9 +40,12 @@ export function createAppStore(services: Services): AppStore {
     };
 
     function start(): Unsubscribe {
-        const stopFunctions = Object.values(controllers).map((controller) => controller.start());
+        const stopFunctions = [
+            startMaintenance(store, services.system),
+            ...Object.values(controllers).map((controller) => controller.start()),
+        ];
         return () => stopFunctions.forEach((stop) => stop());
     }
 
-    return { ...store, cardActions, ...controllers, start };
+    return { ...store, cardActions, squareActions: createSquareActions(context), ...controllers, start };
 }

@@ -37,6 +37,7 @@ export interface CoreStore {
     /** Reads the date and locale from the system again. */
     refreshCalendar(): void;
     showToast(toast: Toast): void;
+    dismissToast(): void;
 }
 
 export function createCoreStore({ system, userStorage }: Pick<CoreServices, 'system' | 'userStorage'>): CoreStore {
@@ -140,5 +141,6 @@ export function createCoreStore({ system, userStorage }: Pick<CoreServices, 'sys
             refreshCards();
         },
         showToast: (toast) => state.setState({ toast }),
+        dismissToast: () => state.setState({ toast: null }),
     };
 }

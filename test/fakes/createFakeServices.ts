@@ -17,7 +17,6 @@ export function createFakeServices() {
         secureStorage: new FakeKeyValueStore(),
         links: new FakeLinks(),
         haptics: new FakeHaptics(),
-        DateInput: () => null,
         ...createFakeImageServices(),
         ...createFakeBillingServices(),
         ...createFakeWidgetServices(),

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './App';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { createAppStore } from './src/state/appStore';
+
+const services = createDeviceServices();
+const store = createAppStore(services);
+store.start();
+
+registerRootComponent(() => createElement(App, { services, store }));

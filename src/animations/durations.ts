@@ -1,0 +1,3 @@
+export const TICK_DURATION_MS = 220;
+export const LINE_DURATION_MS = 380;
+export const BANNER_DURATION_MS = 2800;

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../theme/ThemeScope';
+import { radii } from '../../theme/tokens';
+
+interface ProgressPillsProps {
+    doneCount: number;
+    totalCount: number;
+    height?: number;
+}
+
+/** Decorative: the text beside it states the count. */
+export function ProgressPills({ doneCount, totalCount, height = 8 }: ProgressPillsProps): ReactElement {
+    const colors = useColors();
+    return (
+        <View aria-hidden style={[styles.row, { height, gap: totalCount > 16 ? 2 : 4 }]}>
+            {Array.from({ length: totalCount }, (_, index) => (
+                <View
+                    key={index}
+                    style={[styles.pill, { backgroundColor: index < doneCount ? colors.accent : colors.track }]}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    pill: { flex: 1, borderRadius: radii.pill },
+});

@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import type { GridCell } from '../../domain/grid';
+import type { CardDocument } from '../../domain/types';
+import { formatCellLabel } from '../../i18n/formatCell';
+import { getCellOrigin } from '../../scene/gridGeometry';
+import { GridLayout, type SquareLayout } from './GridLayout';
+import { SquareButton } from './SquareButton';
+import { SquareFace } from './SquareFace';
+
+/** Both callbacks must keep their identity between renders, or every square renders again on a tick. */
+interface SquareCallbacks {
+    onToggle(cell: GridCell): void;
+    onEdit(cell: GridCell): void;
+}
+
+interface CardGridProps extends SquareCallbacks {
+    document: CardDocument;
+    width: number;
+}
+
+/** The interactive grid: a tap toggles a goal or edits an empty square, and a long press edits. */
+export function CardGrid({ document, width, onToggle, onEdit }: CardGridProps): ReactElement {
+    return (
+        <GridLayout
+            document={document}
+            width={width}
+            renderSquare={(layout) => (
+                <GridSquare key={layout.cell.square.id} {...layout} onToggle={onToggle} onEdit={onEdit} />
+            )}
+        />
+    );
+}
+
+type GridSquareProps = SquareLayout & SquareCallbacks;
+
+const GridSquare = memo(function GridSquare({ onToggle, onEdit, ...layout }: GridSquareProps): ReactElement {
+    const { cell, geometry } = layout;
+    const { x, y } = getCellOrigin(geometry, cell.index);
+    const style = [styles.square, { left: x, top: y, borderRadius: geometry.cornerRadius }];
+    const face = <SquareFace {...layout} />;
+    if (cell.isFree) {
+        return (
+            <View
+                accessible
+                role='checkbox'
+                aria-checked
+                aria-disabled
+                aria-label={formatCellLabel(cell)}
+                style={style}
+            >
+                {face}
+            </View>
+        );
+    }
+    return (
+        <SquareButton
+            cell={cell}
+            style={style}
+            onPress={() => (cell.isEmpty ? onEdit(cell) : onToggle(cell))}
+            onLongPress={() => onEdit(cell)}
+        >
+            {face}
+        </SquareButton>
+    );
+}, arePropsEqual);
+
+/** Cells are rebuilt on every change, so they are compared by value. */
+function arePropsEqual(
+    { cell, ...props }: GridSquareProps,
+    { cell: nextCell, ...nextProps }: GridSquareProps,
+): boolean {
+    return shallow(cell, nextCell) && shallow(props, nextProps);
+}
+
+const styles = StyleSheet.create({
+    square: { position: 'absolute' },
+});

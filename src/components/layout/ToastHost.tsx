@@ -1,0 +1,67 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { useAppState, useAppStore } from '../../hooks/appContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { Toast } from '../../state/appState';
+import { useColors } from '../../theme/ThemeScope';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import { AppText } from '../atoms/AppText';
+import { ScalePressable } from '../atoms/ScalePressable';
+
+const TOAST_DURATION_MS = 6000;
+
+/** Floats the toast above whatever follows it. Each screen has a host, because iOS modals cover the root view. */
+export function ToastHost(): ReactElement {
+    const toast = useAppState((state) => state.toast);
+    const isFocused = useIsFocused();
+    return <View style={styles.host}>{toast && isFocused && <ToastView toast={toast} />}</View>;
+}
+
+function ToastView({ toast }: { toast: Toast }): ReactElement {
+    const { dismissToast } = useAppStore();
+    const colors = useColors();
+    const { message, action } = toast;
+    useAnnouncement(message);
+    useEffect(() => {
+        const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [toast, dismissToast]);
+
+    function runAction(): void {
+        dismissToast();
+        action?.onPress();
+    }
+
+    return (
+        <Animated.View entering={FadeIn.duration(160)} style={[styles.toast, { backgroundColor: colors.text }]}>
+            <AppText role='status' variant='smallStrong' color='background' style={styles.message}>
+                {message}
+            </AppText>
+            {action && (
+                <ScalePressable onPress={runAction} style={styles.action}>
+                    <AppText variant='smallStrong' color='background' style={styles.actionLabel}>
+                        {action.label}
+                    </AppText>
+                </ScalePressable>
+            )}
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    // The host covers the space that the toast can take, because Android delivers no touch outside a view's bounds.
+    host: { height: 140, marginTop: -140, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    toast: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        marginHorizontal: spacing.lg,
+        borderRadius: radii.input,
+        boxShadow: '0 6px 20px #00000040',
+    },
+    message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+    action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+    actionLabel: { fontFamily: 'Inter-Bold', textDecorationLine: 'underline' },
+});

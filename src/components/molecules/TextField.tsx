@@ -1,0 +1,83 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { isDarkPalette } from '../../domain/color';
+import { getTextLength } from '../../domain/text';
+import { useColors, usePalette } from '../../theme/ThemeScope';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme/tokens';
+import { AppText } from '../atoms/AppText';
+import { FieldError } from '../atoms/FieldError';
+
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
+    label: string;
+    value: string;
+    /** Shown as a counter of grapheme clusters. Longer text is kept, so that nothing is cut silently. */
+    lengthLimit?: number;
+    error?: string;
+    ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, lengthLimit, error, style, ...inputProps }: TextFieldProps): ReactElement {
+    const colors = useColors();
+    const palette = usePalette();
+    const [isFocused, setFocused] = useState(false);
+    const focusColor = isFocused ? colors.accentText : colors.border;
+    return (
+        <View style={styles.field}>
+            <View style={styles.labelRow}>
+                <AppText aria-hidden variant='label' color='textSecondary'>
+                    {label}
+                </AppText>
+                {lengthLimit !== undefined && <LengthCounter text={inputProps.value} limit={lengthLimit} />}
+            </View>
+            <TextInput
+                aria-label={label}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                placeholderTextColor={colors.textSecondary}
+                cursorColor={colors.accentText}
+                keyboardAppearance={isDarkPalette(palette) ? 'dark' : 'light'}
+                onFocus={() => setFocused(true)}
+                onBlur={() => setFocused(false)}
+                style={[
+                    styles.input,
+                    inputProps.multiline && styles.multiline,
+                    { color: colors.text, backgroundColor: colors.surface },
+                    { borderColor: error ? colors.danger : focusColor },
+                    style,
+                ]}
+                {...inputProps}
+            />
+            {error !== undefined && <FieldError message={error} />}
+        </View>
+    );
+}
+
+function LengthCounter({ text, limit }: { text: string; limit: number }): ReactElement {
+    const length = getTextLength(text);
+    return (
+        <AppText variant='caption' color={length > limit ? 'danger' : 'textSecondary'}>
+            {`${length}/${limit}`}
+        </AppText>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: 6 },
+    labelRow: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        marginHorizontal: spacing.xs,
+    },
+    input: {
+        minHeight: sizes.button,
+        paddingHorizontal: spacing.lg,
+        borderRadius: radii.input,
+        borderWidth: 1.5,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+        fontFamily: typography.body.fontFamily,
+        fontSize: typography.body.fontSize,
+    },
+    multiline: { minHeight: 76, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+});

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export type SyncParams = {
+    Sync: undefined;
+};
+
+export const syncRoutes: RouteTable<SyncParams> = {
+    Sync: { component: () => null },
+};

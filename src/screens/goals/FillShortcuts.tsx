@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import type { CardDocument } from '../../domain/types';
+
+export function FillShortcuts(_: { document: CardDocument }): ReactElement | null {
+    return null;
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { Sheet } from '../../components/layout/Sheet';
+import { Button } from '../../components/molecules/Button';
+import { ThemePicker } from '../../components/ThemePicker';
+import { useAppState, useAppStore } from '../../hooks/appContext';
+import { translate } from '../../i18n/translate';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { selectDefaultTheme } from '../../state/appState';
+
+export function DefaultThemeSheet(): ReactElement {
+    const navigation = useAppNavigation();
+    const { cardActions } = useAppStore();
+    const theme = useAppState(selectDefaultTheme);
+
+    function selectTheme(themeId: string): void {
+        if (cardActions.setDefaultTheme(themeId) === 'needsPro') navigation.replace('Upgrade');
+    }
+
+    return (
+        <Sheet
+            title={translate('card.settings.defaultTheme')}
+            subtitle={translate('card.settings.defaultThemeDetail')}
+            footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+        >
+            <ThemePicker layout='grid' selectedThemeId={theme.id} onSelect={selectTheme} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,69 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldError } from '../../components/atoms/FieldError';
+import { CircleButton } from '../../components/molecules/CircleButton';
+import { TextField } from '../../components/molecules/TextField';
+import { parseCount } from '../../domain/counter';
+import { MAX_COUNT, MIN_TARGET } from '../../domain/square';
+import { translate } from '../../i18n/translate';
+import { sizes, spacing } from '../../theme/tokens';
+import type { SquareForm } from './useSquareForm';
+
+export function CounterFields({ form: { fields, errors, updateCounter } }: { form: SquareForm }): ReactElement {
+    const count = parseCount(fields.count) || 0;
+    const error = errors.count ?? errors.target;
+    const numberInputProps = { inputMode: 'numeric', selectTextOnFocus: true, style: styles.input } as const;
+    return (
+        <View style={styles.counter}>
+            <View style={styles.row}>
+                <View style={styles.stepButton}>
+                    <CircleButton
+                        icon={Minus}
+                        label={translate('card.editor.decrease')}
+                        isDisabled={count <= 0}
+                        onPress={() => updateCounter({ count: String(count - 1) })}
+                    />
+                </View>
+                <View style={styles.field}>
+                    <TextField
+                        {...numberInputProps}
+                        label={translate('card.editor.count')}
+                        value={fields.count}
+                        onChangeText={(text) => updateCounter({ count: text })}
+                    />
+                </View>
+                <View style={styles.stepButton}>
+                    <CircleButton
+                        icon={Plus}
+                        variant='primary'
+                        label={translate('card.editor.increase')}
+                        isDisabled={count >= MAX_COUNT}
+                        onPress={() => updateCounter({ count: String(count + 1) })}
+                    />
+                </View>
+                <View style={styles.field}>
+                    <TextField
+                        {...numberInputProps}
+                        label={translate('card.editor.target')}
+                        value={fields.target ?? ''}
+                        onChangeText={(target) => updateCounter({ target })}
+                    />
+                </View>
+            </View>
+            {error && (
+                <FieldError message={translate(`card.errors.${error}`, { minimum: MIN_TARGET, maximum: MAX_COUNT })} />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    counter: { gap: 6 },
+    row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+    stepButton: { height: sizes.button, justifyContent: 'center' },
+    field: { flex: 1 },
+    input: { fontFamily: 'Inter-SemiBold', textAlign: 'center', paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function WidgetEffects(): ReactElement | null {
+    return null;
+}
