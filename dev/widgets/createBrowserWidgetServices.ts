@@ -18,13 +18,12 @@ function createFakeAutomationFiles(lastRun: string | null): AutomationFiles {
 }
 
 function createFakeLockScreen(mode: string | null): LockScreenService {
-    const wallpaperId = 1;
     return {
         setWallpaper() {
             if (mode === 'failing') return Promise.reject(new Error('setWallpaper failed: lockScreen=failing'));
-            return Promise.resolve(mode === 'forbidden' ? null : wallpaperId);
+            return Promise.resolve(mode !== 'forbidden');
         },
-        getWallpaperId: () => Promise.resolve(wallpaperId),
+        getWallpaperId: () => Promise.resolve(1),
     };
 }
 

@@ -20,8 +20,8 @@ export interface AutomationFiles extends KeyValueWriter {
 }
 
 export interface LockScreenService {
-    /** Resolves to the system's id for the new wallpaper, or to null when a device policy forbids the change. */
-    setWallpaper(imageUri: string): Promise<number | null>;
+    /** Resolves to false when a device policy forbids the change. */
+    setWallpaper(imageUri: string): Promise<boolean>;
     /** The id changes whenever any app sets the Lock Screen wallpaper. */
     getWallpaperId(): Promise<number>;
 }
