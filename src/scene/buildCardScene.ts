@@ -52,7 +52,7 @@ export function buildCardScene({ document, theme, photo, labels, target }: CardS
 
 function buildPanel(bounds: Rectangle, palette: Palette, hasPhoto: boolean): Shape {
     return createRectangle(bounds, bounds.width * 0.075, {
-        fill: createSolidFill(palette.bg, hasPhoto ? 0.3 : 0.72),
+        fill: createSolidFill(palette.bg, hasPhoto ? 0.3 : 0.8),
         stroke: createStroke(palette.text, 1, 0.14),
     });
 }

@@ -1,6 +1,6 @@
 import { getCenteredBaseline } from './fonts';
 import type { Point, SceneFont, Size } from './types';
-import { splitIntoSegments, splitWideSegments, type TextSegment, truncateLine, wrapSegments } from './wrapText';
+import { splitIntoSegments, type TextSegment, truncateLine, wrapAndBreakSegments, wrapSegments } from './wrapText';
 
 export const MIN_FONT_SIZE = 9;
 const FONT_SIZE_STEP = 0.5;
@@ -18,8 +18,7 @@ const MAX_CACHE_ENTRIES = 1000;
 export interface FitTextOptions extends Size {
     font: SceneFont;
     maxFontSize: number;
-    /** Defaults to `MIN_FONT_SIZE`. */
-    minFontSize?: number;
+    bottomCornerRadius?: number;
     /** A circle at the top right of the box, in box coordinates, that centred lines keep clear of. */
     exclusion?: { center: Point; radius: number };
 }
@@ -50,9 +49,9 @@ const cache = new Map<string, FittedText>();
  * and then truncate with an ellipsis. Equal arguments return the same object.
  */
 export function fitText(text: string, options: FitTextOptions): FittedText {
-    const { width, height, font, maxFontSize, minFontSize, exclusion } = options;
+    const { width, height, font, maxFontSize, bottomCornerRadius, exclusion } = options;
     const exclusionKey = exclusion && `${exclusion.center.x},${exclusion.center.y},${exclusion.radius}`;
-    const key = `${width} ${height} ${font} ${maxFontSize} ${minFontSize} ${exclusionKey} ${text}`;
+    const key = `${width} ${height} ${font} ${maxFontSize} ${bottomCornerRadius} ${exclusionKey} ${text}`;
     const cached = cache.get(key);
     if (cached) return cached;
 
@@ -63,33 +62,35 @@ export function fitText(text: string, options: FitTextOptions): FittedText {
 }
 
 function computeFit(text: string, options: FitTextOptions): FittedText {
-    const { width, font, maxFontSize, minFontSize = MIN_FONT_SIZE } = options;
-    const words = splitIntoSegments(text, font);
-    const startSize = Math.floor(maxFontSize / FONT_SIZE_STEP) * FONT_SIZE_STEP;
-    for (let fontSize = startSize; fontSize > minFontSize; fontSize -= FONT_SIZE_STEP) {
-        const fitted = findFit(words, fontSize, LINE_HEIGHT, options);
+    const segments = splitIntoSegments(text, options.font);
+    const startSize = Math.floor(options.maxFontSize / FONT_SIZE_STEP) * FONT_SIZE_STEP;
+    for (let fontSize = startSize; fontSize > MIN_FONT_SIZE; fontSize -= FONT_SIZE_STEP) {
+        const fitted = fitWholeWords(segments, createBlocks(fontSize, LINE_HEIGHT, options));
         if (fitted) return fitted;
     }
 
-    const segments = splitWideSegments(words, width / minFontSize, font);
+    const blocks = [LINE_HEIGHT, TIGHT_LINE_HEIGHT].flatMap((lineHeight) =>
+        createBlocks(MIN_FONT_SIZE, lineHeight, options),
+    );
     return (
-        findFit(segments, minFontSize, LINE_HEIGHT, options) ??
-        findFit(segments, minFontSize, TIGHT_LINE_HEIGHT, options) ??
-        truncateText(segments, minFontSize, options)
+        fitWholeWords(segments, blocks) ??
+        fitBrokenWords(segments, blocks, options.font) ??
+        truncateText(segments, options)
     );
 }
 
-/** Returns the layout with the fewest lines that holds every segment. */
-function findFit(
-    segments: TextSegment[],
-    fontSize: number,
-    lineHeight: number,
-    options: FitTextOptions,
-): FittedText | undefined {
-    for (let lineCount = 1; lineCount <= getMaxLineCount(fontSize, lineHeight, options); lineCount += 1) {
-        const block = createBlock(lineCount, fontSize, lineHeight, options);
+function fitWholeWords(segments: TextSegment[], blocks: Block[]): FittedText | undefined {
+    for (const block of blocks) {
         const { lines, overflow } = wrapSegments(segments, block.lineWidths);
         if (overflow.length === 0) return toFittedText(balanceLines(segments, block) ?? lines, block, false);
+    }
+    return undefined;
+}
+
+function fitBrokenWords(segments: TextSegment[], blocks: Block[], font: SceneFont): FittedText | undefined {
+    for (const block of blocks) {
+        const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths, font);
+        if (overflow.length === 0) return toFittedText(lines, block, false);
     }
     return undefined;
 }
@@ -100,13 +101,20 @@ function balanceLines(segments: TextSegment[], { lineWidths }: Block): string[] 
     return candidates.find(({ overflow }) => overflow.length === 0)?.lines;
 }
 
-function truncateText(segments: TextSegment[], fontSize: number, options: FitTextOptions): FittedText {
-    const lineCount = getMaxLineCount(fontSize, TIGHT_LINE_HEIGHT, options);
-    const block = createBlock(lineCount, fontSize, TIGHT_LINE_HEIGHT, options);
-    const { lines, overflow } = wrapSegments(segments, block.lineWidths.slice(0, -1));
+function truncateText(segments: TextSegment[], options: FitTextOptions): FittedText {
+    const lineCount = getMaxLineCount(MIN_FONT_SIZE, TIGHT_LINE_HEIGHT, options);
+    const block = createBlock(lineCount, MIN_FONT_SIZE, TIGHT_LINE_HEIGHT, options);
+    const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths.slice(0, -1), options.font);
     const remainingText = overflow.map((segment) => segment.text).join('');
     const lastLine = truncateLine(remainingText, block.lineWidths[lineCount - 1] ?? 0, options.font);
     return toFittedText([...lines, lastLine], block, true);
+}
+
+/** Returns a block for each number of lines that the box can hold, fewest first. */
+function createBlocks(fontSize: number, lineHeight: number, options: FitTextOptions): Block[] {
+    return Array.from({ length: getMaxLineCount(fontSize, lineHeight, options) }, (_, index) =>
+        createBlock(index + 1, fontSize, lineHeight, options),
+    );
 }
 
 function getMaxLineCount(fontSize: number, lineHeight: number, { height }: Size): number {
@@ -118,19 +126,28 @@ function createBlock(lineCount: number, fontSize: number, lineHeight: number, op
         const centerY = options.height / 2 + (lineIndex - (lineCount - 1) / 2) * fontSize * lineHeight;
         return getCenteredBaseline(centerY, fontSize);
     });
-    const lineWidths = baselines.map(
-        (baseline) => getAvailableWidth(baseline - ASCENDER_HEIGHT * fontSize, options) / fontSize,
-    );
+    const lineWidths = baselines.map((baseline) => {
+        const inset = Math.max(
+            getExclusionInset(baseline - ASCENDER_HEIGHT * fontSize, options),
+            getCornerInset(baseline, options),
+        );
+        return (options.width - 2 * inset) / fontSize;
+    });
     return { fontSize, baselines, lineWidths };
 }
 
-function getAvailableWidth(lineTop: number, { width, exclusion }: FitTextOptions): number {
-    if (!exclusion) return width;
+/** Returns how far the exclusion reaches into the box from the right, at or below `lineTop`. */
+function getExclusionInset(lineTop: number, { width, exclusion }: FitTextOptions): number {
+    if (!exclusion) return 0;
     const { center, radius } = exclusion;
-    const verticalDistance = Math.max(0, lineTop - center.y);
-    if (verticalDistance >= radius) return width;
-    const rightLimit = center.x - Math.sqrt(radius ** 2 - verticalDistance ** 2);
-    return Math.min(width, 2 * rightLimit - width);
+    const distance = Math.max(0, lineTop - center.y);
+    return distance >= radius ? 0 : width - center.x + Math.sqrt(radius ** 2 - distance ** 2);
+}
+
+/** Returns how far a rounded bottom corner cuts into the box at `baseline`. */
+function getCornerInset(baseline: number, { height, bottomCornerRadius: radius = 0 }: FitTextOptions): number {
+    const depth = Math.min(radius, Math.max(0, baseline - (height - radius)));
+    return radius - Math.sqrt(radius ** 2 - depth ** 2);
 }
 
 function toFittedText(lineTexts: string[], { fontSize, baselines }: Block, isTruncated: boolean): FittedText {

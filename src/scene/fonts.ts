@@ -22,7 +22,7 @@ const EMOJI_SEQUENCE_PATTERN = /\u200D|\uFE0F|\u20E3/;
 
 /** Upper estimates in ems for scripts that a system font draws: the first code point of a cluster, and each other. */
 const FALLBACK_WIDTHS = [
-    { script: 'Hebrew and Arabic', start: 0x0590, end: 0x08ff, baseWidth: 0.85, markWidth: 0 },
+    { script: 'Hebrew and Arabic', start: 0x0590, end: 0x08ff, baseWidth: 0.72, markWidth: 0 },
     { script: 'Devanagari to Oriya', start: 0x0900, end: 0x0b7f, baseWidth: 0.95, markWidth: 0.35 },
     { script: 'Tamil to Sinhala', start: 0x0b80, end: 0x0dff, baseWidth: 1.35, markWidth: 0.6 },
     { script: 'Thai and Lao', start: 0x0e00, end: 0x0eff, baseWidth: 0.8, markWidth: 0.15 },

@@ -76,7 +76,6 @@ export function buildSquareContent(
 
     const counterFontSize = Math.max(MIN_FONT_SIZE, geometry.fontSize * 0.76);
     const counterHeight = square.target === null ? 0 : counterFontSize * COUNTER_HEIGHT_EMS;
-    // The size of the text box comes from the geometry alone, so fitText's cache serves every origin.
     const goalBox = { ...box, height: box.height - counterHeight };
     const goalShapes =
         isImage && square.isPrivate
@@ -111,7 +110,7 @@ function createCenteredText(text: string, x: number, y: number, fontSize: number
 function buildGoalText(
     text: string,
     box: Rectangle,
-    { fontSize, badgeCenter, badgeRadius, textInset }: SquareGeometry,
+    { cornerRadius, fontSize, badgeCenter, badgeRadius, textInset }: SquareGeometry,
     color: string,
     fontScale: number,
 ): Shape[] {
@@ -120,6 +119,8 @@ function buildGoalText(
         height: box.height,
         font: BODY_FONT,
         maxFontSize: fontSize * Math.max(1, fontScale),
+        // Above a counter, the box ends before the corners begin.
+        bottomCornerRadius: box.height < box.width ? 0 : cornerRadius - textInset,
         exclusion: {
             center: { x: badgeCenter.x - textInset, y: badgeCenter.y - textInset },
             radius: badgeRadius + 0.5,

@@ -20,7 +20,8 @@ const DUNES = [
 /** A sunset behind dunes, under the first stars. */
 export const buildDuskBackdrop: BackdropBuilder = (canvas, palette) => {
     const { width, height, unit } = canvas;
-    const sunCenter = createPoint(width / 2, height - 78 * unit);
+    // In landscape the card covers the middle of the horizon.
+    const sunCenter = createPoint(width * (width > height ? 0.83 : 0.5), height - 78 * unit);
     const sunRadius = 58 * unit;
     const sunFill = createVerticalFill(sunCenter.y - sunRadius, sunCenter.y, [
         [0, '#FFF3C9'],

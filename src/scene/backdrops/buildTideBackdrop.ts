@@ -21,7 +21,8 @@ const WAVES = [
 /** A moonlit sea. */
 export const buildTideBackdrop: BackdropBuilder = (canvas, palette) => {
     const { width, height, unit } = canvas;
-    const moonCenter = createPoint(width * 0.88, height * 0.105);
+    // The squarer the canvas, the more of it the card covers, and the higher the moon must be.
+    const moonCenter = createPoint(width * 0.88, Math.max(18 * unit, Math.abs(height - width) * 0.17));
     return [
         createSky(canvas, [
             [0, '#031024'],

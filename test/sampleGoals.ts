@@ -1,0 +1,61 @@
+/** Goals as people write them, for a full 5x5 card. */
+export const SAMPLE_GOALS = [
+    'Run a 10K',
+    'Read 12 books',
+    'Visit Lisbon',
+    'Learn to make ramen',
+    'Host a dinner party',
+    'Swim in the sea',
+    'Save $3,000',
+    'Go to a concert',
+    'Call home every week',
+    'Try pottery',
+    'Camp under the stars',
+    '30 days of yoga',
+    'See the northern lights',
+    'Plant a herb garden',
+    'Give blood',
+    'Print my photos',
+    'See a sunrise',
+    'Bike to work for a month',
+    'Learn a song on guitar',
+    'Take the night train to the mountains in May',
+    'Clear out the closet',
+    'Bake sourdough',
+    'Volunteer',
+    'Climb a mountain',
+    'Write 10 letters',
+];
+
+/** Ordinary goals of 38 to 45 characters. */
+export const LONG_GOALS = [
+    'Take the night train to the mountains in May',
+    'Volunteer at the community garden every month',
+    'Complete a professional certification course',
+    'Have a ten-minute conversation in Portuguese',
+    'Photograph the same tree through all seasons',
+    'Build an emergency fund of three months rent',
+    'Reconnect with somebody from primary school',
+    'Finish the woodworking project in the garage',
+    'Meditate every morning before checking email',
+    'Organise a weekend away with my grandparents',
+    'Run a half marathon in under two hours flat',
+    'Memorise and perform one Shakespeare sonnet',
+    'Cook homemade dumplings with Mum on Wednesday',
+    'Watch twelve documentaries recommended by Sam',
+    'Donate clothes I have not worn since 2024',
+    'Strength training three mornings every week',
+];
+
+/** Markup, other scripts, emoji and the widest Latin text. */
+export const UNUSUAL_GOALS = [
+    '<b>Tom & "Jo"</b>',
+    '每天读书三十分钟',
+    'تعلم السباحة',
+    'W'.repeat(60),
+    `${'a'.repeat(59)}👨‍👩‍👧`,
+    '🎉'.repeat(60),
+    'Прочитать двенадцать книг',
+    'हर दिन योग करना',
+    '每'.repeat(60),
+];
