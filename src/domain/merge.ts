@@ -1,9 +1,7 @@
 import { getHiddenGoals } from './grid';
 import { getSquareContent, getSquareProgress } from './square';
 import { createPurgedDocument, isPurged } from './tombstone';
-import { type Card as StoredCard, type CardDocument, GRID_SIZES, type Square } from './types';
-
-export type Card = StoredCard & { restoredAt?: number | null };
+import { type Card, type CardDocument, GRID_SIZES, type Square } from './types';
 
 /** The values of a record, most significant first. Of two versions of a record, the greater key wins. */
 export type RecordKey = readonly (number | string)[];

@@ -1,4 +1,4 @@
-import { type Card, mergeDocuments, revealHiddenGoals } from './merge';
+import { mergeDocuments, revealHiddenGoals } from './merge';
 import type { CardDocument, Timestamp } from './types';
 
 /** Returns the stored document with `cardId`, deleted or not. */
@@ -24,12 +24,12 @@ export function restoreDocument(backup: CardDocument, getDocument: DocumentLooku
     if (local && local.card.deletedAt !== null) return restoreDocument(reviveDocument(backup), getDocument, now);
     const merged = revealHiddenGoals(local ? mergeDocuments(local, backup) : backup);
     if (merged === local) return local;
-    return { ...merged, card: { ...merged.card, restoredAt: Math.max(now, (merged.card as Card).restoredAt ?? 0) } as Card };
+    return { ...merged, card: { ...merged.card, restoredAt: Math.max(now, merged.card.restoredAt ?? 0) } };
 }
 
 /**
  * Merges documents from other devices into the stored ones and returns those that changed. A card that was restored
- * after its deletion is revived; the revived copy precedes the tombstone, so saving in order never loses it.
+ * after its deletion is revived; live cards precede tombstones, so a crash between two saves cannot lose it.
  */
 export function mergeIncomingDocuments(
     incomingDocuments: readonly CardDocument[],
@@ -43,17 +43,17 @@ export function mergeIncomingDocuments(
         if (local && isRestoredAfter(local, incoming)) mergeIncomingDocument(reviveDocument(local));
         if (local && isRestoredAfter(incoming, local)) mergeIncomingDocument(reviveDocument(incoming));
         const merged = local ? mergeDocuments(local, incoming) : incoming;
-        if (merged === local) return;
-        changedDocuments.delete(cardId);
-        changedDocuments.set(cardId, merged);
+        if (merged !== local) changedDocuments.set(cardId, merged);
     }
 
     incomingDocuments.forEach(mergeIncomingDocument);
-    return [...changedDocuments.values()].map(revealHiddenGoals);
+    const documents = [...changedDocuments.values()];
+    const liveDocuments = documents.filter(({ card }) => card.deletedAt === null).map(revealHiddenGoals);
+    return [...liveDocuments, ...documents.filter(({ card }) => card.deletedAt !== null)];
 }
 
 function isRestoredAfter({ card }: CardDocument, { card: tombstone }: CardDocument): boolean {
-    return card.deletedAt === null && tombstone.deletedAt !== null && ((card as Card).restoredAt ?? 0) > tombstone.deletedAt;
+    return card.deletedAt === null && tombstone.deletedAt !== null && (card.restoredAt ?? 0) > tombstone.deletedAt;
 }
 
 /** Increments the first group of a UUID. The remaining 90 random bits keep the result unique. */

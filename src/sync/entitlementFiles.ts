@@ -1,8 +1,10 @@
 import type { Entitlement } from '../domain/entitlement';
-import type { CloudDirectory } from '../services/sync';
-import { entitlementFileFormat, readJsonFile } from './fileFormats';
-import { isEntitlementFileName } from './fileNames';
+import type { CloudDirectory, CloudFile } from '../services/sync';
+import { entitlementFileFormat, readJsonFile, writeJsonFile } from './fileFormats';
+import { formatEntitlementFileName, isEntitlementFileName } from './fileNames';
 import { type ErrorLogger, tryFileOperation } from './syncError';
+import type { SyncSession } from './syncSession';
+import type { SyncStateRepository } from './syncStateRepository';
 
 /**
  * Resolves to the most recently checked entitlement that any phone wrote, or to null when no file is valid.
@@ -23,4 +25,20 @@ export async function readSharedEntitlement(
         if (result?.status === 'ok' && result.value.checkedAt > (latest?.checkedAt ?? 0)) latest = result.value;
     }
     return latest;
+}
+
+/** Writes this phone's entitlement file unless `files` shows that it is current. */
+export async function publishEntitlement(
+    { directory, deviceId }: SyncSession,
+    files: readonly CloudFile[],
+    entitlement: Entitlement,
+    repository: SyncStateRepository,
+): Promise<void> {
+    const name = formatEntitlementFileName(deviceId);
+    const text = entitlementFileFormat.encode(entitlement);
+    const published = repository.getPublishedEntitlement();
+    const listedVersion = files.find((file) => file.name === name)?.version;
+    if (published?.text === text && published.fileVersion === listedVersion) return;
+    const fileVersion = await writeJsonFile(directory, name, entitlementFileFormat, entitlement);
+    await repository.savePublishedEntitlement({ text, fileVersion });
 }

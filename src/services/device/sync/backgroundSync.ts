@@ -1,6 +1,8 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 
+import type { AppStore } from '../../../state/appStore';
+import { runBackgroundSync } from '../../../state/sync/runBackgroundSync';
 import type { BackgroundSyncService } from '../../sync';
 
 const TASK_NAME = 'sync';
@@ -15,10 +17,10 @@ export const deviceBackgroundSync: BackgroundSyncService = {
             : unregisterTaskAsync(TASK_NAME),
 };
 
-/**
- * Must be called while the entry module loads: the system can start the task without rendering the app.
- * `runTask` resolves to whether it succeeded.
- */
-export function defineBackgroundSyncTask(runTask: () => Promise<boolean>): void {
-    defineTask(TASK_NAME, async () => ((await runTask()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed));
+/** Must be called while the entry module loads: the system can start the task without rendering the app. */
+export function defineBackgroundSyncTask(appStore: AppStore): void {
+    defineTask(TASK_NAME, async () => {
+        const hasSucceeded = await runBackgroundSync(appStore);
+        return hasSucceeded ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
+    });
 }
