@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { updateSquare } from '../../src/domain/square';
 import { type AppStore, createAppStore } from '../../src/state/appStore';
-import { getSquareAt } from '../buildDocument';
+import { buildDocument, getSquareAt } from '../buildDocument';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { createProServices } from '../fakes/createProServices';
-import { type FakeCloud, FakeCloudDirectory } from '../fakes/FakeCloudDirectory';
+import { FakeCloud, FakeCloudDirectory } from '../fakes/FakeCloudDirectory';
 
 export type Device = AppStore & { services: FakeServices };
 
@@ -48,4 +50,19 @@ export function listCloudNames(cloud: FakeCloud, prefix: 'card' | 'photo' | 'ent
 /** Returns eight bytes that start and end as a JPEG does. */
 export function createJpegBytes(fillByte = 0) {
     return Uint8Array.of(0xff, 0xd8, 0xff, fillByte, fillByte, fillByte, 0xff, 0xd9);
+}
+
+/** Returns a phone and a second device that have synced one card, built from `options`, through `cloud`. */
+export async function createSyncedPair(options = {}) {
+    const cloud = new FakeCloud();
+    const document = buildDocument(options);
+    const phone = createDevice(cloud);
+    await phone.saveDocuments([document]);
+    await enableSync(phone);
+    const other = await enableSync(createDevice(cloud));
+    return { cloud, phone, other, document, cardId: document.card.id };
+}
+
+export function advanceDays(dayCount: number, ...devices: Device[]) {
+    for (const { services } of devices) services.system.time += dayCount * millisecondsInDay;
 }
