@@ -60,7 +60,9 @@ it('reads a damaged file only once', async () => {
 });
 
 it('does not read files with other names', async () => {
-    ['notes.txt', `../${formatCardFileName(pair.cardId, createTestId())}`].forEach((name) => pair.cloud.putFile(name, ''));
+    ['notes.txt', `../${formatCardFileName(pair.cardId, createTestId())}`].forEach((name) =>
+        pair.cloud.putFile(name, ''),
+    );
 
     await pair.phone.sync.syncNow();
 
