@@ -13,17 +13,15 @@ function createApp(mode = 'success', services = createFakeServices()) {
     return { services, billing, isPro: () => store.state.getState().isPro };
 }
 
-describe('loadProducts', () => {
+describe('fetchCatalog', () => {
     it('marks the catalog unavailable offline', async () => {
         const { billing } = createApp('offline');
-        await billing.loadProducts();
-        expect(billing.state.getState().catalog.status).toBe('unavailable');
+        expect((await billing.fetchCatalog()).status).toBe('unavailable');
     });
 
     it('has no trial for a former subscriber', async () => {
         const { billing } = createApp('success', seedPlan(createFakeServices(), 'expired'));
-        await billing.loadProducts();
-        expect(billing.state.getState().catalog.products.map(({ trial }) => trial)).toEqual([null, null, null]);
+        expect((await billing.fetchCatalog()).products.map(({ trial }) => trial)).toEqual([null, null, null]);
     });
 });
 

@@ -6,7 +6,7 @@ import type { Product } from '../../domain/product';
 import type { ControllerContext } from '../controllerContext';
 import { createEntitlementTracker, type EntitlementTracker } from './entitlementTracker';
 
-export type Catalog = { status: 'loading' | 'unavailable' } | { status: 'ready'; products: readonly Product[] };
+export type Catalog = { status: 'unavailable' } | { status: 'ready'; products: readonly Product[] };
 
 /** `busy` means that another purchase or restore was in progress, and this call did nothing. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed' | 'busy';
@@ -17,7 +17,6 @@ export interface BillingState {
     entitlement: Entitlement;
     /** True when Pro is off only because the store has not been reached for 7 days. */
     needsConnection: boolean;
-    catalog: Catalog;
     operation: 'purchase' | 'restore' | null;
     hasPendingPurchase: boolean;
 }
@@ -25,7 +24,7 @@ export interface BillingState {
 /** No method rejects: a failure is logged and becomes a state or an outcome. */
 export interface BillingController extends Omit<EntitlementTracker, 'applyEntitlement'> {
     state: StoreApi<BillingState>;
-    loadProducts(): Promise<void>;
+    fetchCatalog(): Promise<Catalog>;
     purchase(productId: string): Promise<PurchaseOutcome>;
     restore(): Promise<RestoreOutcome>;
 }
@@ -35,12 +34,10 @@ export function createBillingController({ services, store }: ControllerContext):
     const state = createStore<BillingState>(() => ({
         entitlement: NO_ENTITLEMENT,
         needsConnection: false,
-        catalog: { status: 'loading' },
         operation: null,
         hasPendingPurchase: false,
     }));
     const { applyEntitlement, ...tracker } = createEntitlementTracker(services, publishCache);
-    let catalogRevision = 0;
 
     function publishCache(cache: EntitlementCache): void {
         const { entitlement } = cache;
@@ -60,14 +57,6 @@ export function createBillingController({ services, store }: ControllerContext):
             system.logError('Loading the products failed', error);
             return { status: 'unavailable' };
         }
-    }
-
-    async function loadProducts(): Promise<void> {
-        catalogRevision += 1;
-        const requestRevision = catalogRevision;
-        state.setState({ catalog: { status: 'loading' } });
-        const catalog = await fetchCatalog();
-        if (catalogRevision === requestRevision) state.setState({ catalog });
     }
 
     async function runOperation<Outcome>(
@@ -107,7 +96,7 @@ export function createBillingController({ services, store }: ControllerContext):
     return {
         ...tracker,
         state,
-        loadProducts,
+        fetchCatalog,
         purchase: (productId) => runOperation('purchase', () => requestPurchase(productId)),
         restore: () => runOperation('restore', requestRestore),
     };

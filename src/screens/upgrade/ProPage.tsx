@@ -1,0 +1,75 @@
+import Cloud from 'lucide-react-native/icons/cloud';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Layers from 'lucide-react-native/icons/layers';
+import Palette from 'lucide-react-native/icons/palette';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/atoms/AppText';
+import { IconTile } from '../../components/atoms/IconTile';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { translate } from '../../i18n/translate';
+import { useContentLayout } from '../../responsive/useContentLayout';
+import { spacing } from '../../theme/tokens';
+import { ThemeFan } from './ThemeFan';
+
+const FEATURES = [
+    { name: 'cards', icon: Layers },
+    { name: 'themes', icon: Palette },
+    { name: 'photo', icon: ImageIcon },
+    { name: 'sync', icon: Cloud },
+] as const;
+
+interface ProPageProps extends PropsWithChildren {
+    tagline: string;
+    footer: ReactNode;
+}
+
+/** The frame that every state of Upgrade shares: the title and what Pro includes. */
+export function ProPage({ tagline, footer, children }: ProPageProps): ReactElement {
+    const { isCompact } = useContentLayout();
+    const header = (
+        <>
+            <ScreenHeader leading='close' title={isCompact ? translate('pro.title') : undefined} />
+            {!isCompact && (
+                <View style={styles.fan}>
+                    <ThemeFan />
+                </View>
+            )}
+        </>
+    );
+    return (
+        <Screen header={header} footer={footer}>
+            {!isCompact && (
+                <View style={styles.heading}>
+                    <AppText role='heading' variant='title' isCentered>
+                        {translate('pro.title')}
+                    </AppText>
+                    <AppText variant='small' color='textSecondary' isCentered>
+                        {tagline}
+                    </AppText>
+                </View>
+            )}
+            <View style={[styles.features, { gap: isCompact ? spacing.xs : spacing.sm }]}>
+                {FEATURES.map(({ name, icon }) => (
+                    <View key={name} style={styles.feature}>
+                        <IconTile icon={icon} size={isCompact ? 26 : 30} />
+                        <AppText variant={isCompact ? 'small' : 'body'} style={styles.featureText}>
+                            {translate(`pro.features.${name}`)}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
+            {children}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    fan: { marginTop: -28, pointerEvents: 'none' },
+    heading: { marginTop: -spacing.sm },
+    features: { alignSelf: 'center', maxWidth: '100%' },
+    feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    featureText: { flexShrink: 1 },
+});
