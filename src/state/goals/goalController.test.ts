@@ -11,6 +11,7 @@ async function createStoreWith(documents, services = createFakeServices()) {
     return store;
 }
 
+const waitForWrites = () => new Promise(setImmediate);
 const toGoals = (texts) => texts.map((text) => ({ text }));
 const getTexts = (store, { card }) => getGridCells(store.getDocument(card.id)).map(({ square }) => square.text);
 const getTitles = (store) => store.state.getState().cards.map(({ title }) => title);
@@ -60,7 +61,8 @@ describe('startNextPeriod', () => {
     it('replaces the card of a free user', async () => {
         const ended = buildEndedDocument();
         const store = await createStoreWith([ended]);
-        await store.goals.startNextPeriod(ended.card.id, options);
+        store.goals.startNextPeriod(ended.card.id, options);
+        await waitForWrites();
         expect(getTitles(store)).toEqual(['New']);
     });
 
@@ -69,41 +71,43 @@ describe('startNextPeriod', () => {
         const services = createFakeServices();
         const store = await createStoreWith([ended], services);
         services.userStorage.writeError = new Error('Disk full');
-        await store.goals.startNextPeriod(ended.card.id, options);
+        store.goals.startNextPeriod(ended.card.id, options);
+        await waitForWrites();
         expect(getTitles(store)).toEqual(['New', 'Old']);
     });
 
     it('keeps the old card of a Pro user', async () => {
         const ended = buildEndedDocument();
         const store = await createStoreWith([ended], createProServices());
-        await store.goals.startNextPeriod(ended.card.id, options);
+        store.goals.startNextPeriod(ended.card.id, options);
+        await waitForWrites();
         expect(getTitles(store)).toEqual(['New', 'Old']);
     });
 
     it('moves the widgets to the new card when they showed the old one', async () => {
         const ended = buildEndedDocument();
         const store = await createStoreWith([ended], createProServices());
-        const result = await store.goals.startNextPeriod(ended.card.id, options);
+        const result = store.goals.startNextPeriod(ended.card.id, options);
         expect(store.state.getState().settings.widgetCardId).toBe(result.cardId);
     });
 
     it('leaves the widgets on another card', async () => {
         const [ended, other] = [buildEndedDocument(), buildDocument()];
         const store = await createStoreWith([ended, other], createProServices());
-        await store.goals.startNextPeriod(ended.card.id, options);
+        store.goals.startNextPeriod(ended.card.id, options);
         expect(store.state.getState().settings.widgetCardId).toBe(other.card.id);
     });
 
     it('refuses a read-only card', async () => {
         const ended = buildEndedDocument();
         const store = await createStoreWith([ended, buildDocument()]);
-        expect(await store.goals.startNextPeriod(ended.card.id, options)).toEqual({ status: 'needsPro' });
+        expect(store.goals.startNextPeriod(ended.card.id, options)).toEqual({ status: 'needsPro' });
     });
 
     it('refuses an empty title', async () => {
         const ended = buildEndedDocument();
         const store = await createStoreWith([ended]);
-        expect(await store.goals.startNextPeriod(ended.card.id, { ...options, title: ' ' })).toEqual({
+        expect(store.goals.startNextPeriod(ended.card.id, { ...options, title: ' ' })).toEqual({
             status: 'invalid',
         });
     });

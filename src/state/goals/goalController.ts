@@ -19,7 +19,7 @@ export interface GoalController {
     /** Adds the goals and shows a toast with Undo. */
     addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult;
     /** Creates the card that follows `cardId`. When the plan allows no further card, it replaces `cardId`. */
-    startNextPeriod(cardId: string, options: NextCardOptions): Promise<NextPeriodResult>;
+    startNextPeriod(cardId: string, options: NextCardOptions): NextPeriodResult;
     start(): Unsubscribe;
 }
 
@@ -50,7 +50,7 @@ export function createGoalController({ services, store, cardActions }: Controlle
         return status;
     }
 
-    async function startNextPeriod(cardId: string, options: NextCardOptions): Promise<NextPeriodResult> {
+    function startNextPeriod(cardId: string, options: NextCardOptions): NextPeriodResult {
         const previous = store.getDocument(cardId);
         if (previous?.card.deletedAt !== null) return { status: 'notFound' };
         const state = store.state.getState();
@@ -63,11 +63,11 @@ export function createGoalController({ services, store, cardActions }: Controlle
         });
         if (Object.keys(validateCardDetails(document.card)).length > 0) return { status: 'invalid' };
 
-        const write = store.saveDocuments([document]);
-        if (state.settings.widgetCardId === cardId) void store.updateSettings({ widgetCardId: document.card.id });
         // The old card is deleted only once the new one is stored, so a failed write cannot lose both.
-        const isStored = await write;
-        if (isStored && !isAllowed({ type: 'createCard' }, state)) cardActions.deleteCard(cardId);
+        void store.saveDocuments([document]).then((isStored) => {
+            if (isStored && !isAllowed({ type: 'createCard' }, state)) cardActions.deleteCard(cardId);
+        });
+        if (state.settings.widgetCardId === cardId) void store.updateSettings({ widgetCardId: document.card.id });
         return { status: 'applied', cardId: document.card.id };
     }
 

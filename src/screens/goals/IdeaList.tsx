@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+
+import { RowGroup } from '../../components/molecules/Panel';
+import { Section } from '../../components/molecules/Section';
+import { getGoalKey, getGoalKeys, isGoalUnchanged, type PlacedGoal } from '../../domain/addGoals';
+import type { Idea } from '../../domain/ideas';
+import type { CardDocument } from '../../domain/types';
+import { useAppStore, useServices } from '../../hooks/appContext';
+import { translate } from '../../i18n/translate';
+import { ChoiceRow } from './ChoiceRow';
+
+interface IdeaListProps {
+    document: CardDocument;
+    ideas: Idea[];
+    canAdd: boolean;
+}
+
+/** A tap adds an idea to the card. A second tap removes it, but only an idea that this list has added. */
+export function IdeaList({ document, ideas, canAdd }: IdeaListProps): ReactElement[] {
+    const cardId = document.card.id;
+    const { goals } = useAppStore();
+    const { haptics } = useServices();
+    const [addedGoals, setAddedGoals] = useState<PlacedGoal[]>([]);
+    const removableGoals = addedGoals.filter((goal) => isGoalUnchanged(document, goal));
+    const goalKeys = getGoalKeys(document);
+
+    function addIdea(idea: Idea): void {
+        haptics.playTick();
+        setAddedGoals([...removableGoals, ...goals.addGoals(cardId, [idea]).placedGoals]);
+    }
+
+    function renderIdea(idea: Idea): ReactElement {
+        const removableGoal = removableGoals.find(({ text }) => text === idea.text);
+        const isOnCard = goalKeys.has(getGoalKey(idea.text));
+        const isDisabled = isOnCard ? !removableGoal : !canAdd;
+        return (
+            <ChoiceRow
+                key={idea.text}
+                title={idea.text}
+                detail={isOnCard && isDisabled ? translate('goals.ideas.onCard') : formatCounter(idea)}
+                isChecked={isOnCard}
+                isDisabled={isDisabled}
+                tone={isDisabled ? 'muted' : 'normal'}
+                onPress={() => (removableGoal ? goals.removeGoals(cardId, [removableGoal]) : addIdea(idea))}
+            />
+        );
+    }
+
+    return [...new Set(ideas.map(({ category }) => category))].map((category) => (
+        <Section key={category} title={translate(`goals.ideas.categories.${category}`)}>
+            <RowGroup>{ideas.filter((idea) => idea.category === category).map(renderIdea)}</RowGroup>
+        </Section>
+    ));
+}
+
+function formatCounter({ target }: Idea): string | undefined {
+    return target === null ? undefined : translate('goals.ideas.counter');
+}
