@@ -9,7 +9,7 @@ import type { CoreServices, SystemService } from '../src/services/core';
 import { createUserDataRepository } from '../src/storage/userDataRepository';
 
 interface CardFixture extends CardDetails {
-    themeId: string;
+    themeId?: string;
     /** By grid index. */
     goals: (string | SquareChanges)[];
     doneIndexes: number[];
@@ -30,7 +30,6 @@ function createDemoCards(today: CalendarDate): CardFixture[] {
             title: `My ${today.slice(0, 4)}`,
             size: 5,
             freeCentre: true,
-            themeId: 'ink',
             goals: [
                 'Run a 10K',
                 { text: 'Read 12 books', target: 12, count: 5 },
@@ -146,7 +145,6 @@ function createLongTextCards(today: CalendarDate): CardFixture[] {
             title: 'Everything I would love to do eventually',
             size: 5,
             freeCentre: false,
-            themeId: 'ink',
             goals: Array.from({ length: 25 }, (_, index) => goals[index % goals.length] ?? ''),
             doneIndexes: [0, 1, 2, 3, 4, 7, 12],
         },
@@ -155,7 +153,7 @@ function createLongTextCards(today: CalendarDate): CardFixture[] {
 
 const FIXTURES = { demo: createDemoCards, longText: createLongTextCards };
 
-function buildDocument(fixture: CardFixture, order: number, system: SystemService): CardDocument {
+function buildDocument(fixture: Required<CardFixture>, order: number, system: SystemService): CardDocument {
     // The first card is the last created, which makes it the widget card and keeps it editable without Pro.
     const now = system.getTime() - order;
     let document = createCardDocument(fixture, { themeId: fixture.themeId, order, now, createId: system.createId });
@@ -167,13 +165,22 @@ function buildDocument(fixture: CardFixture, order: number, system: SystemServic
     return document;
 }
 
-/** Stores the named fixture's cards, unless the browser already holds a card. */
-export function loadFixture(name: string | null, { system, userStorage }: CoreServices): void {
-    if (name === null) return;
-    const createCards = FIXTURES[v.parse(v.picklist(['demo', 'longText']), name)];
+/**
+ * Applies the `fixture` and `theme` parameters, unless the browser already holds a card.
+ * `theme` sets the default theme, which the fixture's first card takes too.
+ */
+export function loadFixture(parameters: URLSearchParams, { system, userStorage }: CoreServices): void {
+    const fixtureName = v.parse(v.nullable(v.picklist(['demo', 'longText'])), parameters.get('fixture'));
+    const themeId = parameters.get('theme');
+    if (fixtureName === null && themeId === null) return;
     const repository = createUserDataRepository(userStorage);
-    if (repository.load().documents.length > 0) return;
-    createCards(toCalendarDate(system.getTime())).forEach((fixture, order) => {
-        void repository.saveDocument(buildDocument(fixture, order, system));
+    const { documents, settings } = repository.load();
+    if (documents.length > 0) return;
+
+    const defaultThemeId = themeId ?? settings.defaultThemeId;
+    void repository.saveSettings({ ...settings, defaultThemeId });
+    const fixtures = fixtureName === null ? [] : FIXTURES[fixtureName](toCalendarDate(system.getTime()));
+    fixtures.forEach((fixture, order) => {
+        void repository.saveDocument(buildDocument({ themeId: defaultThemeId, ...fixture }, order, system));
     });
 }

@@ -12,7 +12,7 @@ import { loadFixture } from './fixtures';
 export function startInBrowser(): void {
     const parameters = new URLSearchParams(location.search);
     const services = createBrowserServices(parameters);
-    loadFixture(parameters.get('fixture'), services);
+    loadFixture(parameters, services);
     const store = createAppStore(services);
     store.start();
     addPhoneFrame();
