@@ -13,7 +13,6 @@ export const SYNC_MODES = [
     'damagedFile',
     'accountChanged',
     'failing',
-    'folder',
 ] as const;
 export type SyncMode = (typeof SYNC_MODES)[number];
 

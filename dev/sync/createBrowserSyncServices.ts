@@ -1,12 +1,14 @@
+import * as v from 'valibot';
+
 import type { SyncServices } from '../../src/services/sync';
 import { FakeCloudDirectory, SYNC_MODES } from './FakeCloudDirectory';
 import { FakeDirectoryPicker } from './FakeDirectoryPicker';
 
 export function createBrowserSyncServices(parameters: URLSearchParams): SyncServices {
-    const mode = SYNC_MODES.find((candidate) => candidate === parameters.get('syncMode')) ?? 'online';
+    const mode = v.parse(v.picklist(SYNC_MODES), parameters.get('syncMode') ?? 'online');
     return {
         cloudDirectory: new FakeCloudDirectory(mode),
-        directoryPicker: mode === 'folder' || mode === 'accessLost' ? new FakeDirectoryPicker() : null,
+        directoryPicker: parameters.get('platform') === 'android' ? new FakeDirectoryPicker() : null,
         network: {
             isOnline: async () => mode !== 'offline' && navigator.onLine,
             subscribeToReconnect(listener) {

@@ -1,3 +1,4 @@
+import { SyncScreen } from '../../screens/sync/SyncScreen';
 import type { RouteTable } from '../routeTable';
 
 export type SyncParams = {
@@ -5,5 +6,5 @@ export type SyncParams = {
 };
 
 export const syncRoutes: RouteTable<SyncParams> = {
-    Sync: { component: () => null },
+    Sync: { component: SyncScreen },
 };

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isAllowed } from '../../domain/access';
+import { translate } from '../../i18n/translate';
 import type { Unsubscribe } from '../../services/core';
 import { CloudError } from '../../sync/cloudError';
 import { isSyncFileName } from '../../sync/fileNames';
@@ -67,10 +68,9 @@ export function createSyncController(
         if (!isEnabled()) return 'finished';
         state.setState({ activity: 'syncing' });
         const result = await runSync();
-        if (!isEnabled() || result === 'cancelled') {
-            state.setState({ activity: 'idle' });
-            return 'finished';
-        }
+        if (!isEnabled()) return 'finished';
+        // Sync was turned off and on again, or Pro changed, during the run.
+        if (result === 'cancelled') return 'retry';
 
         const cursor = repository.getCursor();
         state.setState({
@@ -78,10 +78,18 @@ export function createSyncController(
             queuedCardCount: selectQueuedDocuments(store.getDocuments(), cursor).length,
             damagedFileCount: countDamagedFiles(cursor),
         });
-        if (result === 'synced') await store.updateSettings({ syncError: null, lastSyncAt: system.getTime() });
-        else if (result === 'uploading') await store.updateSettings({ syncError: null });
-        else await store.updateSettings({ syncError: hasSyncAccess() ? result : 'proEnded' });
+        await saveResult(result);
         return FINAL_RESULTS.includes(result) ? 'finished' : 'retry';
+    }
+
+    function saveResult(result: SyncResult): Promise<boolean> {
+        if (!hasSyncAccess()) return store.updateSettings({ syncError: 'proEnded' });
+        if (result === 'synced') return store.updateSettings({ syncError: null, lastSyncAt: system.getTime() });
+        if (result === 'uploading') return store.updateSettings({ syncError: null });
+        if (result === 'accountChanged' && store.state.getState().settings.syncError !== result) {
+            store.showToast({ message: translate('sync.accountChangedToast') });
+        }
+        return store.updateSettings({ syncError: result });
     }
 
     async function runAction(name: string, action: () => Promise<SyncActionResult>): Promise<SyncActionResult> {
@@ -135,8 +143,8 @@ export function createSyncController(
 
     async function removeCloudData(): Promise<SyncErrorCode | null> {
         await disableSync();
-        await scheduler.waitUntilIdle();
         state.setState({ activity: 'removing' });
+        await scheduler.waitUntilIdle();
         try {
             if (!(await network.isOnline())) throw new CloudError('offline');
             for (const { name } of await cloudDirectory.listFiles()) {
