@@ -1,11 +1,13 @@
 import { type ReactElement, useId } from 'react';
-import { Defs, Ellipse, LinearGradient, Polygon, Polyline, RadialGradient, Rect, Stop, Text } from 'react-native-svg';
+import { Defs, Ellipse, LinearGradient, Polygon, Polyline, RadialGradient, Rect, Stop } from 'react-native-svg';
 import type { FillProps, StrokeProps } from 'react-native-svg';
 
-import type { Fill, Paint, Shape } from '../../scene/types';
+import type { Fill, Paint, Shape, TextShape } from '../../scene/types';
+
+type VectorShape = Exclude<Shape, TextShape>;
 
 interface ShapeListProps {
-    shapes: readonly Shape[];
+    shapes: readonly VectorShape[];
 }
 
 /** Draws `shapes` in order. Render it inside an `Svg`. */
@@ -14,9 +16,7 @@ export function ShapeList({ shapes }: ShapeListProps): ReactElement {
     const instanceId = useId().replace(/\W/g, '');
     const getGradientId = (index: number): string => `gradient${instanceId}-${index}`;
     const gradients = shapes.flatMap((shape, index) =>
-        shape.type !== 'text' && shape.fill && shape.fill.type !== 'solid'
-            ? renderGradient(shape.fill, getGradientId(index))
-            : [],
+        shape.fill && shape.fill.type !== 'solid' ? renderGradient(shape.fill, getGradientId(index)) : [],
     );
     return (
         <>
@@ -82,7 +82,7 @@ function getPaintProps({ fill, stroke }: Paint, gradientId: string): FillProps &
     };
 }
 
-function renderShape(shape: Shape, key: number, gradientId: string): ReactElement {
+function renderShape(shape: VectorShape, key: number, gradientId: string): ReactElement {
     switch (shape.type) {
         case 'rectangle': {
             const { x, y, width, height, cornerRadius } = shape;
@@ -98,14 +98,6 @@ function renderShape(shape: Shape, key: number, gradientId: string): ReactElemen
             const PathElement = shape.isClosed ? Polygon : Polyline;
             const points = shape.points.map(({ x, y }) => `${x.toFixed(2)},${y.toFixed(2)}`).join(' ');
             return <PathElement key={key} points={points} {...getPaintProps(shape, gradientId)} />;
-        }
-        case 'text': {
-            const { text, x, y, font, fontSize, color, anchor } = shape;
-            return (
-                <Text key={key} x={x} y={y} fontFamily={font} fontSize={fontSize} fill={color} textAnchor={anchor}>
-                    {text}
-                </Text>
-            );
         }
     }
 }
