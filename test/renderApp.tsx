@@ -5,8 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../App';
 import type { CardDocument } from '../src/domain/types';
 import { createAppStore } from '../src/state/appStore';
-import { cardFormat } from '../src/storage/schemas';
-import { getCardKey } from '../src/storage/userDataRepository';
+import { storeDocuments } from './createTestStore';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 
 const stopFunctions: (() => void)[] = [];
@@ -30,9 +29,7 @@ export async function renderApp({
     services = createFakeServices(),
     documents = [],
 }: { services?: FakeServices; documents?: CardDocument[] } = {}) {
-    for (const document of documents) {
-        services.userStorage.values.set(getCardKey(document.card.id), cardFormat.encode(document));
-    }
+    storeDocuments(services, documents);
     const appServices = { ...services, DateInput: FakeDateInput, SafeAreaProvider };
     const store = createAppStore(appServices);
     stopFunctions.push(store.start());

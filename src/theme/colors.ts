@@ -2,7 +2,7 @@ import { addAlpha, getForegroundColor, isDarkPalette, mixColors } from '../domai
 import type { Palette } from '../domain/themes';
 
 /** The strength of the accent glow in a screen's top left corner. */
-export const GLOW_OPACITY = 0.2;
+export const GLOW_OPACITY = 0.18;
 
 export interface Colors {
     background: string;
