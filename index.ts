@@ -3,10 +3,12 @@ import { createElement } from 'react';
 
 import { App } from './App';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { defineBackgroundSyncTask } from './src/services/device/sync/backgroundSync';
 import { createAppStore } from './src/state/appStore';
 
 const services = createDeviceServices();
 const store = createAppStore(services);
 store.start();
+defineBackgroundSyncTask(store);
 
 registerRootComponent(() => createElement(App, { services, store }));

@@ -3,6 +3,7 @@ import { createElement } from 'react';
 
 import { App } from '../App';
 import { createDeviceServices } from '../src/services/device/createDeviceServices';
+import { defineBackgroundSyncTask } from '../src/services/device/sync/backgroundSync';
 import { createAppStore } from '../src/state/appStore';
 import { createBrowserBillingServices } from './billing/createBrowserBillingServices';
 
@@ -11,5 +12,6 @@ export function startOnPhone(): void {
     const services = { ...createDeviceServices(), ...createBrowserBillingServices(new URLSearchParams()) };
     const store = createAppStore(services);
     store.start();
+    defineBackgroundSyncTask(store);
     registerRootComponent(() => createElement(App, { services, store }));
 }

@@ -35,7 +35,7 @@ export function createAppStore(services: Services): AppStore {
         backup: createBackupController(context),
         goals: createGoalController(context),
         images: createImageController(context),
-        widgets: createWidgetController(context),
+        widgets: createWidgetController(context, billing),
         sync: createSyncController(context, billing),
     };
 

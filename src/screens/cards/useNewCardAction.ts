@@ -5,5 +5,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function useNewCardAction(): () => void {
     const navigation = useAppNavigation();
     const canCreateCard = useIsAllowed({ type: 'createCard' });
-    return () => (canCreateCard ? navigation.navigate('CardForm') : navigation.navigate('Upgrade'));
+    return () =>
+        canCreateCard
+            ? navigation.navigate('CardForm')
+            : navigation.navigate('Upgrade', { intent: { type: 'createCard' } });
 }

@@ -14,7 +14,8 @@ export function DefaultThemeSheet(): ReactElement {
     const theme = useAppState(selectDefaultTheme);
 
     function selectTheme(themeId: string): void {
-        if (cardActions.setDefaultTheme(themeId) === 'needsPro') navigation.replace('Upgrade');
+        if (cardActions.setDefaultTheme(themeId) === 'needsPro')
+            navigation.replace('Upgrade', { intent: { type: 'setDefaultTheme', themeId } });
     }
 
     return (
