@@ -1,0 +1,4 @@
+import { quitAfterStartFailure } from './shell/quit';
+import { startDesktopApp } from './startDesktopApp';
+
+startDesktopApp().catch(quitAfterStartFailure);
