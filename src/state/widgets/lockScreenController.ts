@@ -26,7 +26,7 @@ type LockScreenSubscription = v.InferOutput<typeof subscriptionSchema>;
 export const lockScreenFormat = createVersionedFormat<LockScreenSubscription>(1, subscriptionSchema);
 
 export type LockScreenResult = 'set' | 'notAllowed' | 'failed';
-export type CaptureScene = (scene: Scene) => Promise<CapturedImage>;
+type CaptureScene = (scene: Scene) => Promise<CapturedImage>;
 
 export interface LockScreenState {
     /** Null while "Keep it updated" is off. */

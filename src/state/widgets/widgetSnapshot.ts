@@ -1,6 +1,6 @@
 import { getGridCells } from '../../domain/grid';
 import { getProgress, type Progress } from '../../domain/progress';
-import type { Palette } from '../../domain/themes';
+import type { Palette, Theme } from '../../domain/themes';
 import type { CalendarDate, CardDocument, GridSize, Timestamp } from '../../domain/types';
 import { formatBingoStatus, formatFraction } from '../../i18n/formatProgress';
 import { translate } from '../../i18n/translate';
@@ -123,16 +123,16 @@ function buildNoCardContent(): SnapshotContent {
     };
 }
 
-function getPalette(state: AppState, document: CardDocument | undefined): Palette {
-    return (document ? selectEffectiveStyle(state, document.card).theme : selectDefaultTheme(state)).palette;
+export function selectWidgetTheme(state: AppState, document: CardDocument | undefined): Theme {
+    return document ? selectEffectiveStyle(state, document.card).theme : selectDefaultTheme(state);
 }
 
 export function buildWidgetSnapshot({ state, document, lapsesAt, now }: SnapshotInput): WidgetSnapshot {
     return {
         ...(document ? buildCardContent(document) : buildNoCardContent()),
-        palette: getPalette(state, document),
+        palette: selectWidgetTheme(state, document).palette,
         lapsesAt,
-        lapsedPalette: getPalette({ ...state, isPro: false }, document),
+        lapsedPalette: selectWidgetTheme({ ...state, isPro: false }, document).palette,
         updatedAt: now,
     };
 }
