@@ -6,10 +6,10 @@ import { AppText } from '../../components/atoms/AppText';
 import { ScalePressable } from '../../components/atoms/ScalePressable';
 import { PAID_PLANS } from '../../domain/entitlement';
 import { getYearlySavingPercent, type Product } from '../../domain/product';
-import { formatTrial } from '../../i18n/formatPro';
 import { translate } from '../../i18n/translate';
 import { useColors } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
+import { formatTrial } from './formatPro';
 
 interface PlanOptionsProps {
     products: readonly Product[];

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useAppState, useAppStore } from '../../hooks/appContext';
-import { formatProStatus } from '../../i18n/formatPro';
 import type { BillingState } from '../../state/billing/billingController';
+import { formatProStatus } from './formatPro';
 
 export function useBillingState(): BillingState {
     return useStore(useAppStore().billing.state);
