@@ -88,8 +88,9 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
         </>
     );
 
+    // A notice takes the feature list's space, so that it does not cover the selected plan.
     return (
-        <ProPage tagline={tagline} footer={footer}>
+        <ProPage tagline={tagline} footer={footer} hasFeatureList={!notice || !selectedProduct}>
             {catalog === null && <PlanOptionsSkeleton />}
             {catalog?.status === 'unavailable' && (
                 <Notice

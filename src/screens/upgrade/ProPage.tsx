@@ -24,10 +24,11 @@ const FEATURES = [
 interface ProPageProps extends PropsWithChildren {
     tagline: string;
     footer: ReactNode;
+    hasFeatureList?: boolean;
 }
 
 /** The frame that every state of Upgrade shares: the title and what Pro includes. */
-export function ProPage({ tagline, footer, children }: ProPageProps): ReactElement {
+export function ProPage({ tagline, footer, hasFeatureList = true, children }: ProPageProps): ReactElement {
     const { isCompact } = useContentLayout();
     const header = (
         <>
@@ -51,24 +52,30 @@ export function ProPage({ tagline, footer, children }: ProPageProps): ReactEleme
                     </AppText>
                 </View>
             )}
-            <View style={[styles.features, { gap: isCompact ? spacing.xs : spacing.sm }]}>
-                {FEATURES.map(({ name, icon }) => (
-                    <View key={name} style={styles.feature}>
-                        <IconTile icon={icon} size={isCompact ? 26 : 30} />
-                        <AppText variant={isCompact ? 'small' : 'body'} style={styles.featureText}>
-                            {translate(`pro.features.${name}`)}
-                        </AppText>
-                    </View>
-                ))}
-            </View>
+            {hasFeatureList && <FeatureList isCompact={isCompact} />}
             {children}
         </Screen>
     );
 }
 
+function FeatureList({ isCompact }: { isCompact: boolean }): ReactElement {
+    return (
+        <View style={[styles.features, { gap: isCompact ? spacing.xs : spacing.sm }]}>
+            {FEATURES.map(({ name, icon }) => (
+                <View key={name} style={styles.feature}>
+                    <IconTile icon={icon} size={isCompact ? 26 : 30} />
+                    <AppText variant={isCompact ? 'small' : 'body'} style={styles.featureText}>
+                        {translate(`pro.features.${name}`)}
+                    </AppText>
+                </View>
+            ))}
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
-    fan: { marginTop: -28, pointerEvents: 'none' },
-    heading: { marginTop: -spacing.sm },
+    fan: { marginTop: -20, pointerEvents: 'none' },
+    heading: { marginTop: -spacing.xs, marginBottom: spacing.xs },
     features: { alignSelf: 'center', maxWidth: '100%' },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     featureText: { flexShrink: 1 },
