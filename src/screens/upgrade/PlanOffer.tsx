@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/molecules/Button';
@@ -9,6 +9,7 @@ import { Notice } from '../../components/molecules/Notice';
 import type { Product } from '../../domain/product';
 import { useAppStore } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
+import { useContentLayout } from '../../responsive/useContentLayout';
 import { spacing } from '../../theme/tokens';
 import { type BillingNotice, getBillingNotice } from './billingNotices';
 import { FooterLinks } from './FooterLinks';
@@ -18,6 +19,8 @@ import { ProPage } from './ProPage';
 import { useBillingState } from './useBillingState';
 import { useCatalog } from './useCatalog';
 import type { RestorePurchase } from './useRestorePurchase';
+
+const MAX_FULL_NOTICE_FONT_SCALE = 1.2;
 
 interface PlanOfferProps {
     tagline: string;
@@ -63,11 +66,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
 
     const footer = (
         <>
-            {notice && (
-                <View style={styles.notice}>
-                    <Notice {...notice} />
-                </View>
-            )}
+            {notice && <FooterNotice notice={notice} />}
             {selectedProduct ? (
                 <PurchaseButton product={selectedProduct} onPress={() => void purchaseProduct(selectedProduct)} />
             ) : (
@@ -108,6 +107,21 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
                 />
             )}
         </ProPage>
+    );
+}
+
+/** With large text on a small screen, only the title fits without hiding the plans. */
+function FooterNotice({ notice }: { notice: BillingNotice }): ReactElement {
+    const { isCompact } = useContentLayout();
+    const { fontScale } = useWindowDimensions();
+    return (
+        <View style={styles.notice}>
+            {isCompact && fontScale > MAX_FULL_NOTICE_FONT_SCALE ? (
+                <Notice tone={notice.tone} message={notice.title} />
+            ) : (
+                <Notice {...notice} />
+            )}
+        </View>
     );
 }
 
