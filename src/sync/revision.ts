@@ -37,7 +37,8 @@ function computeRevision(document: CardDocument): string {
 
 /** 32-bit FNV-1a over UTF-16 code units. */
 function hashText(text: string): string {
+    const { imul } = Math;
     let hash = FNV_OFFSET_BASIS;
-    for (let index = 0; index < text.length; index += 1) hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+    for (let index = 0; index < text.length; index += 1) hash = imul(hash ^ text.charCodeAt(index), FNV_PRIME);
     return (hash >>> 0).toString(16);
 }

@@ -1,24 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../components/molecules/Button';
-import { Notice } from '../../components/molecules/Notice';
 import { useAppStore } from '../../hooks/appContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { translate } from '../../i18n/translate';
-import type { SyncErrorCode } from '../../sync/syncError';
 import type { SyncStatus } from './useSyncStatus';
 
 export function RemoveCloudDataButton({ status }: { status: SyncStatus }): ReactElement {
     const { sync, showToast } = useAppStore();
     const showMenu = useActionMenu();
-    const [errorCode, setErrorCode] = useState<SyncErrorCode | null>(null);
 
     async function removeCloudData(): Promise<void> {
-        setErrorCode(null);
-        const result = await sync.removeCloudData();
-        setErrorCode(result);
-        if (result === null) showToast({ message: translate('sync.remove.done') });
+        const errorCode = await sync.removeCloudData();
+        if (errorCode === null) return showToast({ message: translate('sync.remove.done') });
+        showToast({
+            message: translate(errorCode === 'offline' ? 'sync.remove.offline' : 'sync.remove.failed'),
+            action: { label: translate('common.tryAgain'), onPress: () => void removeCloudData() },
+        });
     }
 
     function confirmRemoval(): void {
@@ -32,21 +31,12 @@ export function RemoveCloudDataButton({ status }: { status: SyncStatus }): React
     }
 
     return (
-        <>
-            {errorCode !== null && (
-                <Notice
-                    tone='error'
-                    title={translate('sync.remove.failedTitle')}
-                    message={translate(errorCode === 'offline' ? 'sync.remove.offline' : 'sync.remove.failed')}
-                />
-            )}
-            <Button
-                variant='danger'
-                icon={Trash}
-                label={translate(`sync.remove.${status.provider}`)}
-                isBusy={status.activity === 'removing'}
-                onPress={confirmRemoval}
-            />
-        </>
+        <Button
+            variant='danger'
+            icon={Trash}
+            label={translate(`sync.remove.${status.provider}`)}
+            isBusy={status.activity === 'removing'}
+            onPress={confirmRemoval}
+        />
     );
 }
