@@ -1,5 +1,7 @@
 import { buildDocument } from '../../test/buildDocument';
 import catalog from '../i18n/locales/en/ideas.json';
+import { getGridGeometry } from '../scene/gridGeometry';
+import { buildSquareContent } from '../scene/squareShapes';
 import { getGoalKey } from './addGoals';
 import { getIdeas, getIdeaScale, IDEA_CATEGORIES, pickIdeas } from './ideas';
 import { validateSquare } from './square';
@@ -20,6 +22,16 @@ describe('the catalog', () => {
 
     it('has no idea over 45 characters', () => {
         expect(allIdeas.filter(({ text }) => text.length > 45)).toEqual([]);
+    });
+
+    it('shows every idea without a cut or a split word on a 5x5 card of a 393-point screen', () => {
+        const geometry = getGridGeometry(5, 361);
+        const getDrawnText = (idea) =>
+            buildSquareContent(geometry, { x: 0, y: 0 }, { square: { ...idea, count: 0 } }, { color: '#000000' })
+                .flatMap((shape) => (shape.type === 'text' ? [shape.text] : []))
+                .join(' ')
+                .replaceAll('- ', '-');
+        expect(allIdeas.filter((idea) => !getDrawnText(idea).includes(idea.text)).map(getDrawnText)).toEqual([]);
     });
 
     it('has only ideas that are valid squares', () => {

@@ -28,22 +28,20 @@ export async function chooseBackupFile(page: Page, text: string) {
     await page.getByRole('heading', { name: 'Restore', exact: true }).waitFor();
 }
 
-/** Restores `text` from the empty Cards list. */
-export async function restoreBackupFile(page: Page, text: string) {
+async function chooseFileAsReturningUser(page: Page, text: string) {
     await clickButton(page, 'Already use Daubly?');
     await chooseBackupFile(page, text);
+}
+
+/** Restores `text` from the empty Cards list. */
+export async function restoreBackupFile(page: Page, text: string) {
+    await chooseFileAsReturningUser(page, text);
     await clickButton(page, 'Restore');
     await page.getByText(/cards? restored/).waitFor();
 }
 
 function createFileScenario(name: string, text: string): Scenario {
-    return {
-        name,
-        async open(page) {
-            await clickButton(page, 'Already use Daubly?');
-            await chooseBackupFile(page, text);
-        },
-    };
+    return { name, open: (page) => chooseFileAsReturningUser(page, text) };
 }
 
 export const backupScenarios: Scenario[] = [
@@ -61,6 +59,35 @@ export const backupScenarios: Scenario[] = [
     createFileScenario('backup-empty-file', ''),
     createFileScenario('backup-damaged', BACKUP_TEXT.slice(0, 900)),
     createFileScenario('backup-newer-version', BACKUP_TEXT.replace('"version":1', '"version":99')),
+    {
+        name: 'backup-too-large',
+        async open(page) {
+            await page.evaluate(() => void Object.defineProperty(File.prototype, 'size', { value: 200_000_000 }));
+            await chooseFileAsReturningUser(page, BACKUP_TEXT);
+        },
+    },
+    {
+        name: 'backup-unreadable',
+        async open(page) {
+            await page.evaluate(() => {
+                File.prototype.text = () => Promise.reject(new Error('The file is offline'));
+            });
+            await chooseFileAsReturningUser(page, BACKUP_TEXT);
+        },
+    },
+    {
+        name: 'backup-restore-failed',
+        async open(page) {
+            await chooseFileAsReturningUser(page, BACKUP_TEXT);
+            await page.evaluate(() => {
+                Storage.prototype.setItem = () => {
+                    throw new Error('Storage is full');
+                };
+            });
+            await clickButton(page, 'Restore');
+            await page.getByRole('button', { name: 'Try again' }).waitFor();
+        },
+    },
     { name: 'backup-restored', open: (page) => restoreBackupFile(page, BACKUP_TEXT) },
     {
         name: 'backup-up-to-date',

@@ -4,7 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import FileX from 'lucide-react-native/icons/file-x';
-import { type ReactElement, useEffect, useState } from 'react';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -13,6 +14,7 @@ import { StatusMessage } from '../../components/molecules/StatusMessage';
 import { toCalendarDate } from '../../domain/period';
 import { getChangedDocuments } from '../../domain/restorePlan';
 import { useAppState, useAppStore } from '../../hooks/appContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -44,7 +46,7 @@ export function RestoreScreen(): ReactElement | null {
 function FileProblemPage({ problem }: { problem: FileProblem }): ReactElement {
     return (
         <Screen header={<RestoreHeader />} footer={<ChooseFileButton variant='primary' />}>
-            <StatusMessage
+            <FailureMessage
                 icon={PROBLEM_ICONS[problem]}
                 title={translate(`backup.problems.${problem}.title`)}
                 message={translate(`backup.problems.${problem}.message`, { limit: MAX_BACKUP_MEGABYTES })}
@@ -99,8 +101,8 @@ function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
             }
         >
             {hasFailed ? (
-                <StatusMessage
-                    icon={FileX}
+                <FailureMessage
+                    icon={HardDrive}
                     title={translate('backup.restore.failedTitle')}
                     message={translate('backup.restore.failedMessage')}
                 />
@@ -109,6 +111,11 @@ function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
             )}
         </Screen>
     );
+}
+
+function FailureMessage(props: ComponentProps<typeof StatusMessage>): ReactElement {
+    useAnnouncement(props.title);
+    return <StatusMessage {...props} />;
 }
 
 function RestoreHeader(): ReactElement {

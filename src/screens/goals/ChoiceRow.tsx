@@ -12,6 +12,8 @@ interface ChoiceRowProps {
     role?: 'checkbox' | 'radio';
     title: string;
     detail?: string;
+    /** A short value at the end of the row, with the words that a screen reader uses for it. */
+    badge?: { text: string; label: string };
     isChecked: boolean;
     /** `muted` is a row that has no effect; `problem` is a checked row that cannot take effect. */
     tone?: 'normal' | 'muted' | 'problem';
@@ -21,7 +23,7 @@ interface ChoiceRowProps {
 
 /** A compact selectable row of a `RowGroup`, for long lists of goals. */
 export function ChoiceRow(props: ChoiceRowProps): ReactElement {
-    const { role = 'checkbox', title, detail, isChecked, tone = 'normal', isDisabled = false, onPress } = props;
+    const { role = 'checkbox', title, detail, badge, isChecked, tone = 'normal', isDisabled = false, onPress } = props;
     const colors = useColors();
     const isFilled = isChecked && tone === 'normal';
     const outlineColor = tone === 'problem' ? colors.danger : colors.textSecondary;
@@ -29,7 +31,7 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
         <Pressable
             role={role}
             aria-checked={isChecked}
-            aria-label={detail ? `${title}, ${detail}` : title}
+            aria-label={[title, detail, badge?.label].filter(Boolean).join(', ')}
             disabled={isDisabled}
             onPress={() => onPress()}
             style={({ pressed }) => [
@@ -63,6 +65,11 @@ export function ChoiceRow(props: ChoiceRowProps): ReactElement {
                     </AppText>
                 ) : null}
             </View>
+            {badge && (
+                <View style={[styles.badge, { backgroundColor: colors.border }]}>
+                    <AppText variant='captionStrong'>{badge.text}</AppText>
+                </View>
+            )}
         </Pressable>
     );
 }
@@ -88,4 +95,5 @@ const styles = StyleSheet.create({
     },
     disabledMark: { opacity: 0.45 },
     text: { flex: 1 },
+    badge: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radii.pill },
 });

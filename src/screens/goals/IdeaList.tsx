@@ -37,7 +37,8 @@ export function IdeaList({ document, ideas, canAdd }: IdeaListProps): ReactEleme
             <ChoiceRow
                 key={idea.text}
                 title={idea.text}
-                detail={isOnCard && isDisabled ? translate('goals.ideas.onCard') : formatCounter(idea)}
+                detail={isOnCard && isDisabled ? translate('goals.ideas.onCard') : undefined}
+                badge={isOnCard && isDisabled ? undefined : getCounterBadge(idea)}
                 isChecked={isOnCard}
                 isDisabled={isDisabled}
                 tone={isDisabled ? 'muted' : 'normal'}
@@ -53,6 +54,10 @@ export function IdeaList({ document, ideas, canAdd }: IdeaListProps): ReactEleme
     ));
 }
 
-function formatCounter({ target }: Idea): string | undefined {
-    return target === null ? undefined : translate('goals.ideas.counter');
+function getCounterBadge({ target }: Idea): { text: string; label: string } | undefined {
+    if (target === null) return undefined;
+    return {
+        text: translate('card.progress.fraction', { done: 0, total: target }),
+        label: translate('goals.ideas.counter'),
+    };
 }
