@@ -4,8 +4,8 @@ import { createCardDocument } from '../src/domain/card';
 import { getGridCells } from '../src/domain/grid';
 import { addCalendarDays, getPeriodContaining, toCalendarDate } from '../src/domain/period';
 import { type SquareChanges, updateSquare } from '../src/domain/square';
-import type { CalendarDate, CardDetails, CardDocument, Period } from '../src/domain/types';
-import type { CoreServices, SystemService } from '../src/services/core';
+import type { CalendarDate, CardDetails, CardDocument, Period, Timestamp } from '../src/domain/types';
+import type { CoreServices } from '../src/services/core';
 import { createUserDataRepository } from '../src/storage/userDataRepository';
 
 interface CardFixture extends CardDetails {
@@ -153,10 +153,15 @@ function createLongTextCards(today: CalendarDate): CardFixture[] {
 
 const FIXTURES = { demo: createDemoCards, longText: createLongTextCards };
 
-function buildDocument(fixture: Required<CardFixture>, order: number, system: SystemService): CardDocument {
+function buildDocument(
+    fixture: Required<CardFixture>,
+    order: number,
+    loadTime: Timestamp,
+    createId: () => string,
+): CardDocument {
     // The first card is the last created, which makes it the widget card and keeps it editable without Pro.
-    const now = system.getTime() - order;
-    let document = createCardDocument(fixture, { themeId: fixture.themeId, order, now, createId: system.createId });
+    const now = loadTime - order;
+    let document = createCardDocument(fixture, { themeId: fixture.themeId, order, now, createId });
     for (const { index, square } of getGridCells(document)) {
         const goal = fixture.goals[index] ?? '';
         const content = typeof goal === 'string' ? { text: goal } : goal;
@@ -179,8 +184,11 @@ export function loadFixture(parameters: URLSearchParams, { system, userStorage }
 
     const defaultThemeId = themeId ?? settings.defaultThemeId;
     void repository.saveSettings({ ...settings, defaultThemeId });
-    const fixtures = fixtureName === null ? [] : FIXTURES[fixtureName](toCalendarDate(system.getTime()));
+    const now = system.getTime();
+    const fixtures = fixtureName === null ? [] : FIXTURES[fixtureName](toCalendarDate(now));
     fixtures.forEach((fixture, order) => {
-        void repository.saveDocument(buildDocument({ themeId: defaultThemeId, ...fixture }, order, system));
+        void repository.saveDocument(
+            buildDocument({ themeId: defaultThemeId, ...fixture }, order, now, system.createId),
+        );
     });
 }

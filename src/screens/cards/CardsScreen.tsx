@@ -7,7 +7,7 @@ import { AppText } from '../../components/atoms/AppText';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/molecules/Button';
 import { CircleButton } from '../../components/molecules/CircleButton';
-import { useAppState } from '../../hooks/appContext';
+import { useAppState, useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useContentLayout } from '../../responsive/useContentLayout';
@@ -69,6 +69,7 @@ export function CardsScreen(): ReactElement {
 
 function Welcome(): ReactElement {
     const { contentWidth, windowHeight, isCompact } = useContentLayout();
+    const isDesktop = useServices().system.platform === 'desktop';
     return (
         <View style={styles.welcome}>
             <WelcomeIllustration width={Math.min(contentWidth * 0.78, windowHeight * 0.34)} />
@@ -77,7 +78,7 @@ function Welcome(): ReactElement {
                     {translate('card.welcome.title')}
                 </AppText>
                 <AppText variant={isCompact ? 'small' : 'body'} color='textSecondary' isCentered>
-                    {translate('card.welcome.message')}
+                    {translate(isDesktop ? 'desktop.welcomeMessage' : 'card.welcome.message')}
                 </AppText>
             </View>
         </View>
