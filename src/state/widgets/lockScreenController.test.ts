@@ -97,6 +97,18 @@ describe('the Android Lock Screen', () => {
         expect(app.imageUris).toEqual(['0/9']);
     });
 
+    it('is set again when a sync brings the photo that it lacked', async () => {
+        const { appStore, cardId, capture, imageUris } = await setUp({ keepsUpdated: true });
+        capture.mockResolvedValueOnce({ uri: 'without photo', isPhotoOmitted: true });
+        markSquare(appStore, cardId, 0);
+        await waitForUpdate();
+
+        await appStore.saveDocuments([appStore.getDocument(cardId)]);
+        await waitForUpdate();
+
+        expect(imageUris).toEqual(['0/9', 'without photo', '1/9']);
+    });
+
     it('never replaces a wallpaper that the user chose since', async () => {
         const { appStore, cardId, services, imageUris, controller } = await setUp({ keepsUpdated: true });
         services.lockScreen.wallpaperId += 1;

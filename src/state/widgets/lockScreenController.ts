@@ -75,21 +75,23 @@ export function createLockScreenController(
         return getWallpaperRevision(store.state.getState(), document, system.getScreenMetrics());
     }
 
-    async function captureCard(document: CardDocument): Promise<string> {
+    /** An image without its photo matches no revision, so it is replaced once a sync brings the photo. */
+    async function captureCard(document: CardDocument): Promise<{ uri: string; revision: string }> {
         if (!captureScene) throw new Error('connectCapture has not been called');
-        const screen = system.getScreenMetrics();
-        const { uri } = await captureScene(
-            getCardScene(store.state.getState(), document, { type: 'wallpaper', screen }),
-        );
-        return uri;
+        const revision = getRevision(document);
+        const target = { type: 'wallpaper', screen: system.getScreenMetrics() } as const;
+        const { uri, isPhotoOmitted } = await captureScene(getCardScene(store.state.getState(), document, target));
+        return { uri, revision: isPhotoOmitted ? '' : revision };
     }
 
     async function setCard(cardId: string, keepsUpdated: boolean): Promise<LockScreenResult> {
         const document = findLiveDocument(store, cardId);
         if (!document) throw new Error(`No card has cardId=${cardId}`);
-        const revision = getRevision(document);
-        if (!(await lockScreen.setWallpaper(await captureCard(document)))) return 'notAllowed';
+        const { uri, revision } = await captureCard(document);
+        if (!(await lockScreen.setWallpaper(uri))) return 'notAllowed';
         saveSubscription(keepsUpdated ? { cardId, revision, wallpaperId: await lockScreen.getWallpaperId() } : null);
+        // The card can change during the capture.
+        scheduleUpdate();
         return 'set';
     }
 
@@ -102,14 +104,13 @@ export function createLockScreenController(
             saveSubscription(null);
             return store.showToast({ message: translate('widgets.lockScreen.replaced') });
         }
-        const revision = getRevision(document);
-        if (revision === subscription.revision) return;
+        if (getRevision(document) === subscription.revision) return;
 
         const isStillSubscribed = (): boolean => state.getState().subscription === subscription;
-        const imageUri = await captureCard(document);
+        const { uri, revision } = await captureCard(document);
         // A capture that ends in the background can be blank. The next foreground repeats it.
         if (!system.isForeground() || !isStillSubscribed()) return;
-        if (!(await lockScreen.setWallpaper(imageUri))) throw new Error('A device policy forbids the change');
+        if (!(await lockScreen.setWallpaper(uri))) throw new Error('A device policy forbids the change');
         const wallpaperId = await lockScreen.getWallpaperId();
         if (isStillSubscribed()) saveSubscription({ ...subscription, revision, wallpaperId });
     }
@@ -129,7 +130,6 @@ export function createLockScreenController(
         captureScene = capture;
         const subscriptions = [
             store.subscribeToDocuments(scheduleUpdate),
-            state.subscribe(scheduleUpdate),
             system.subscribeToForeground(scheduleUpdate),
             store.state.subscribe((appState, previous) => {
                 if (affectsWallpapers(appState, previous)) scheduleUpdate();

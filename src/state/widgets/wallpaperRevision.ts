@@ -4,7 +4,7 @@ import { type AppState, selectEffectiveStyle } from '../appState';
 
 /** Returns a short value that changes whenever the card's wallpaper can change, without laying it out. */
 export function getWallpaperRevision(state: AppState, { card, squares }: CardDocument, screen: ScreenMetrics): string {
-    // An edit or a merge only ever raises a timestamp, so it raises the sum.
+    // No edit or merge lowers a timestamp, so a newer record always raises the sum.
     const timestampSum = squares.reduce((sum, square) => sum + square.updatedAt + square.progressUpdatedAt, 0);
     const { theme, photo } = selectEffectiveStyle(state, card);
     // A wallpaper is the same in both orientations.

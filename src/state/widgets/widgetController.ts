@@ -1,6 +1,3 @@
-import { createStore } from 'zustand/vanilla';
-
-import { NO_ENTITLEMENT } from '../../domain/entitlement';
 import { LAST_RUN_FILE_NAME } from '../../storage/widgetFileNames';
 import type { BillingController } from '../billing/billingController';
 import type { ControllerContext } from '../controllerContext';
@@ -18,10 +15,10 @@ export interface WidgetController extends WidgetPublisher {
     readLastRun(): Promise<LastRun | null>;
 }
 
-export function createWidgetController(context: ControllerContext, billing?: BillingController): WidgetController {
+export function createWidgetController(context: ControllerContext, billing: BillingController): WidgetController {
     const { store, services } = context;
     return {
-        ...createWidgetPublisher(context, billing?.state ?? createStore(() => ({ entitlement: NO_ENTITLEMENT }))),
+        ...createWidgetPublisher(context, billing.state),
         lockScreen: services.lockScreen && createLockScreenController(context, services.lockScreen),
         setWidgetCard(cardId) {
             if (findLiveDocument(store, cardId)) void store.updateSettings({ widgetCardId: cardId });
