@@ -16,6 +16,8 @@ export class FileSyncStore implements SyncStore {
     private readonly deviceId: string;
     private readonly logError: ErrorLogger;
     private entries = new Map<string, CursorEntry>();
+    /** The listing that further pages continue from. A new listing per page could keep reporting changes forever. */
+    private unfinishedListing: CloudFile[] | null = null;
     private errorCode: SyncErrorCode | null = null;
 
     constructor(directory: CloudDirectory, deviceId: string, logError: ErrorLogger) {
@@ -41,7 +43,8 @@ export class FileSyncStore implements SyncStore {
         const entries = new Map<string, CursorEntry>();
         const records: CardDocument[] = [];
         let hasMore = false;
-        for (const file of await this.directory.listFiles()) {
+        const files = this.unfinishedListing ?? (await this.directory.listFiles());
+        for (const file of files) {
             const cardId = parseCardFileName(file.name);
             if (cardId === undefined) continue;
             const knownEntry = since.get(file.name);
@@ -60,6 +63,7 @@ export class FileSyncStore implements SyncStore {
         if (statuses.has('failed')) this.errorCode = 'fileFailed';
         if (statuses.has('newerVersion')) this.errorCode = 'newerVersion';
         this.entries = entries;
+        this.unfinishedListing = hasMore ? files : null;
         return { records, cursor: new Map(entries), hasMore };
     }
 

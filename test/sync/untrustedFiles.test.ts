@@ -123,3 +123,15 @@ describe('when reading one file fails', () => {
         expect(pair.phone.getDocument(secondDocument.card.id)).toEqual(secondDocument);
     });
 });
+
+it('rewrites its own damaged file even when another file holds the card', async () => {
+    const { cloud, phone, other, cardId } = pair;
+    const [name] = listCloudNames(cloud, 'card');
+    editSquare(other, cardId, 0, { done: true });
+    await other.sync.syncNow();
+    cloud.putFile(name, '{');
+
+    await syncInOrder(phone, other);
+
+    expect(other.sync.state.getState().damagedFileCount).toBe(0);
+});
