@@ -4,12 +4,13 @@ import { useShallow } from 'zustand/shallow';
 import { getTheme } from '../../domain/themes';
 import type { CardDocument } from '../../domain/types';
 import { useAppState, useServices } from '../../hooks/appContext';
+import type { SceneTarget } from '../../scene/cardLayout';
 import type { Scene } from '../../scene/types';
 import { selectEffectiveStyle } from '../../state/appState';
 import { getStyledCardScene } from '../../state/images/getCardScene';
 
 /** Returns the card's scene for a preview on this device. `previewThemeId` overrides the theme, whatever the plan. */
-export function useCardScene(document: CardDocument, type: 'wallpaper' | 'share', previewThemeId?: string): Scene {
+export function useCardScene(document: CardDocument, type: SceneTarget['type'], previewThemeId?: string): Scene {
     const { system } = useServices();
     const locale = useAppState((state) => state.locale);
     const themeId = useAppState((state) => previewThemeId ?? selectEffectiveStyle(state, document.card).theme.id);

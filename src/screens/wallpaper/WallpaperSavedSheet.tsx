@@ -47,7 +47,7 @@ export function WallpaperSavedSheet({ route }: ScreenProps<'WallpaperSaved'>): R
                             icon={RefreshCw}
                             title={translate('images.saved.automaticUpdates')}
                             subtitle={translate('images.saved.automaticUpdatesDetail')}
-                            onPress={() => navigation.replace('AutomaticUpdates')}
+                            onPress={() => navigation.replace('AutomaticUpdates', { cardId })}
                         />
                     </RowGroup>
                 </Sheet>
