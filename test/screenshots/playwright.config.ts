@@ -1,10 +1,6 @@
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-import browserConfig from '../../playwright.config';
-
-const rootDirectory = path.resolve(__dirname, '../..');
+import { createSuiteConfig } from '../createSuiteConfig';
 
 const VIEWPORTS = {
     small: { width: 320, height: 568 },
@@ -12,13 +8,8 @@ const VIEWPORTS = {
     tablet: { width: 820, height: 1180 },
 };
 
-export default defineConfig({
-    ...browserConfig,
-    testDir: '.',
-    outputDir: path.join(rootDirectory, 'output/playwright'),
+export default defineConfig(createSuiteConfig(), {
     fullyParallel: true,
-    reporter: 'dot',
-    webServer: browserConfig.webServer && { ...browserConfig.webServer, cwd: rootDirectory },
     projects: Object.entries(VIEWPORTS).flatMap(([sizeName, viewport]) =>
         ['ink', 'paper'].map((themeId) => ({
             name: `${sizeName}-${themeId}`,
