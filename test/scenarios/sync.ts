@@ -1,10 +1,20 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { clickButton, type Scenario } from './scenario';
 
 const PRO_QUERY = 'fixture=demo&plan=yearly';
 
 const waitForText = (page: Page, text: string | RegExp) => page.getByText(text).last().waitFor();
+
+/** The action sheet ignores a click until its opening animation has ended. */
+async function chooseMenuAction(page: Page, name: string) {
+    const action = page.getByRole('dialog').getByRole('button', { name });
+    await action.waitFor();
+    await expect(async () => {
+        if (await action.isVisible()) await action.click({ timeout: 2000 });
+        await expect(action).toBeHidden({ timeout: 2000 });
+    }).toPass();
+}
 
 async function pressSyncSwitch(page: Page) {
     await clickButton(page, 'Settings');
@@ -13,7 +23,7 @@ async function pressSyncSwitch(page: Page) {
 
 async function chooseFolder(page: Page) {
     await pressSyncSwitch(page);
-    await clickButton(page, 'Choose folder');
+    await chooseMenuAction(page, 'Choose folder');
 }
 
 async function openDetails(page: Page, expectedText: string | RegExp) {
@@ -77,7 +87,7 @@ export const syncScenarios: Scenario[] = [
     ),
     createScenario('remove-confirmation', 'syncMode=online', openRemovalConfirmation),
     createScenario('remove-failed', 'syncMode=offline', openRemovalConfirmation, async (page) => {
-        await clickButton(page, 'Remove synced data');
+        await chooseMenuAction(page, 'Remove synced data');
         await waitForText(page, /nothing was removed/);
     }),
 ];
