@@ -29,6 +29,7 @@ export default defineConfig({
         hasTouch: true,
         locale: 'en-GB',
         timezoneId: 'UTC',
+        actionTimeout: 30_000,
         screenshot: 'only-on-failure',
     },
     webServer: process.env.DAUBLY_URL === undefined ? EXPORT_SERVER : undefined,
