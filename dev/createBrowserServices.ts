@@ -17,7 +17,7 @@ import { createBrowserWidgetServices } from './widgets/createBrowserWidgetServic
 const DEFAULT_OS_VERSIONS = { ios: 27, android: 36 };
 
 export function createBrowserServices(parameters: URLSearchParams): Services {
-    const platform = v.parse(v.picklist(['ios', 'android']), parameters.get('platform') ?? 'ios');
+    const platform = v.parse(v.picklist(['ios', 'android']), parameters.get('os') ?? 'ios');
     const ignoreHaptic = (): void => undefined;
     return {
         system: {

@@ -8,7 +8,7 @@ export function createBrowserSyncServices(parameters: URLSearchParams): SyncServ
     const mode = v.parse(v.picklist(SYNC_MODES), parameters.get('syncMode') ?? 'online');
     return {
         cloudDirectory: new FakeCloudDirectory(mode),
-        directoryPicker: parameters.get('platform') === 'android' ? new FakeDirectoryPicker() : null,
+        directoryPicker: parameters.get('os') === 'android' ? new FakeDirectoryPicker() : null,
         network: {
             isOnline: async () => mode !== 'offline' && navigator.onLine,
             subscribeToReconnect(listener) {

@@ -37,7 +37,7 @@ function createFakeWidgetHost(isAndroid: boolean): WidgetHost {
 }
 
 export function createBrowserWidgetServices(parameters: URLSearchParams): WidgetServices {
-    const isAndroid = parameters.get('platform') === 'android';
+    const isAndroid = parameters.get('os') === 'android';
     return {
         widgetHost: createFakeWidgetHost(isAndroid),
         automationFiles: isAndroid ? null : createFakeAutomationFiles(parameters.get('lastRun')),

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Page, test } from '@playwright/test';
 
-import { clickButton, openFirstCard } from '../scenarios/scenario';
+import { chooseMenuAction, clickButton, openFirstCard } from '../scenarios/scenario';
 
 const GOALS = [
     'Run a half marathon',
@@ -53,7 +53,7 @@ async function openRearrange(page: Page) {
     await page.goto('/?fixture=demo');
     await openFirstCard(page);
     await clickButton(page, 'Card actions');
-    await clickButton(page, 'Rearrange');
+    await chooseMenuAction(page, 'Rearrange');
     await page.getByRole('button', { name: 'Shuffle' }).waitFor();
 }
 

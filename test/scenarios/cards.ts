@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, openFirstCard, type Scenario } from './scenario';
+import { chooseMenuAction, clickButton, openFirstCard, type Scenario } from './scenario';
 
 const DEMO = 'fixture=demo&plan=yearly';
 const LONG_TEXT = 'fixture=longText';
@@ -17,7 +17,7 @@ async function editSquare(page: Page, row: number, column: number) {
 async function chooseCardAction(page: Page, name: string) {
     await openFirstCard(page);
     await clickButton(page, 'Card actions');
-    await clickButton(page, name);
+    await chooseMenuAction(page, name);
 }
 
 async function createEmptyCard(page: Page) {

@@ -36,7 +36,7 @@ export const imageScenarios: Scenario[] = [
     { name: 'images-wallpaper', query: FREE_QUERY, open: (page) => openFromCard(page, 'Wallpaper') },
     {
         name: 'images-wallpaper-android',
-        query: `${PRO_QUERY}&platform=android`,
+        query: `${PRO_QUERY}&os=android`,
         open: (page) => openFromCard(page, 'Wallpaper'),
     },
     {
@@ -92,7 +92,7 @@ export const imageScenarios: Scenario[] = [
     { name: 'images-saved', query: FREE_QUERY, open: (page) => saveWallpaper(page, 'Saved to Photos') },
     {
         name: 'images-saved-android',
-        query: `${FREE_QUERY}&platform=android`,
+        query: `${FREE_QUERY}&os=android`,
         open: (page) => saveWallpaper(page, 'Saved to Photos'),
     },
     { name: 'images-share', query: FREE_QUERY, open: (page) => openFromCard(page, 'Share') },

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** One screen or state of the app, and how to reach it from a fresh browser profile by role and label. */
 export interface Scenario {
@@ -20,4 +20,13 @@ export function openFirstCard(page: Page) {
         .getByRole('button', { name: / · \d×\d · / })
         .first()
         .click();
+}
+
+/** Chooses an action of the open menu. The menu ignores a click until its opening animation has ended. */
+export async function chooseMenuAction(page: Page, name: string | RegExp) {
+    const button = await page.getByRole('dialog').last().getByRole('button', { name, exact: true }).elementHandle();
+    await expect(async () => {
+        if (await button.isVisible()) await button.click({ timeout: 2000 });
+        await button.waitForElementState('hidden', { timeout: 2000 });
+    }).toPass();
 }

@@ -80,9 +80,9 @@ export const syncScenarios: Scenario[] = [
         await clickButton(page, 'Settings');
         await waitForText(page, 'Paused because Pro ended');
     }),
-    createScenario('folder-prompt', 'platform=android', pressSyncSwitch, (page) => waitForText(page, 'Choose folder')),
-    createScenario('folder-details', 'platform=android', chooseFolder, (page) => openDetails(page, 'Up to date')),
-    createScenario('folder-access-lost', 'platform=android&syncMode=accessLost', chooseFolder, (page) =>
+    createScenario('folder-prompt', 'os=android', pressSyncSwitch, (page) => waitForText(page, 'Choose folder')),
+    createScenario('folder-details', 'os=android', chooseFolder, (page) => openDetails(page, 'Up to date')),
+    createScenario('folder-access-lost', 'os=android&syncMode=accessLost', chooseFolder, (page) =>
         waitForText(page, 'Daubly can’t open the folder'),
     ),
     createScenario('remove-confirmation', 'syncMode=online', openRemovalConfirmation),

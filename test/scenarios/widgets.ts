@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { clickButton, openFirstCard, type Scenario } from './scenario';
 
 const DEMO = 'fixture=demo&plan=yearly';
-const ANDROID = 'platform=android&osVersion=35';
+const ANDROID = 'os=android&osVersion=35';
 
 async function openSettingsRow(page: Page, name: RegExp) {
     await clickButton(page, 'Settings');

@@ -8,7 +8,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../atoms/AppText';
 import { IconTile } from '../atoms/IconTile';
 
-export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
     title: string;
     subtitle?: string;
     icon?: LucideIcon;
