@@ -7,6 +7,7 @@ import Laptop from 'lucide-react-native/icons/laptop';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -47,11 +48,14 @@ export function SyncScreen(): ReactElement {
             header={<ScreenHeader title={translate('sync.title')} />}
             footer={problem?.isPaused ? undefined : <MainAction status={status} />}
         >
-            <StatusMessage
-                icon={HEADLINE_ICONS[headline]}
-                title={translate(`sync.headline.${headline}`)}
-                message={isEnabled ? status.lastSyncLine : translate('sync.offMessage')}
-            />
+            {/* The wrapper keeps the message from growing to fill a tall screen. */}
+            <View>
+                <StatusMessage
+                    icon={HEADLINE_ICONS[headline]}
+                    title={translate(`sync.headline.${headline}`)}
+                    message={isEnabled ? status.lastSyncLine : translate('sync.offMessage')}
+                />
+            </View>
             {problem && <SyncProblemNotice problem={problem} />}
             {isEnabled && damagedFileCount > 0 && (
                 <Notice message={translate('sync.damagedFiles', { count: damagedFileCount })} />

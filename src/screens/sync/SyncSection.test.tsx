@@ -42,6 +42,16 @@ it('opens Upgrade for a free user', async () => {
     expect(screen.queryByRole('button', { name: /^Sync with iCloud/ })).toBeNull();
 });
 
+it('turns sync on for a user who bought Pro from its row', async () => {
+    await openSettings(createFakeServices());
+    await pressButton(/^Sync with iCloud/);
+
+    await pressButton('Start free trial');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('switch', { name: /^Sync with iCloud/ })).toBeChecked();
+});
+
 it('is off until a Pro user turns it on', async () => {
     await openSettings();
 

@@ -13,6 +13,7 @@ import { useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useColors } from '../../theme/ThemeScope';
+import { useUpgradeContinuation } from '../wallpaper/useUpgradeContinuation';
 import { SyncFolderRow } from './SyncFolderRow';
 import { SyncProblemNotice } from './SyncProblemNotice';
 import { useSyncActions } from './useSyncActions';
@@ -45,12 +46,12 @@ export function SyncSection(): ReactElement {
 }
 
 function SyncToggleRow({ status }: { status: SyncStatus }): ReactElement {
-    const navigation = useAppNavigation();
     const { setEnabled } = useSyncActions();
+    const upgradeAndEnable = useUpgradeContinuation(async () => setEnabled(true));
     const { provider, isAllowed, isEnabled, statusLine, activity } = status;
     const rowProps = { icon: Cloud, title: translate(`sync.toggle.${provider}`), subtitle: statusLine };
     if (!isAllowed && !isEnabled) {
-        return <Row {...rowProps} accessory={<ProBadge />} onPress={() => navigation.navigate('Upgrade')} />;
+        return <Row {...rowProps} accessory={<ProBadge />} onPress={upgradeAndEnable} />;
     }
     return <SwitchRow {...rowProps} value={isEnabled} isDisabled={activity === 'removing'} onChange={setEnabled} />;
 }
