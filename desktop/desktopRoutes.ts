@@ -6,6 +6,7 @@ import type { RouteParams } from '../src/navigation/types';
 import { CardSelectionRoute } from './screens/CardSelectionRoute';
 import { CardSwitcherSheet } from './screens/CardSwitcherSheet';
 import { DesktopSettingsScreen } from './screens/DesktopSettingsScreen';
+import { DesktopWallpaperScreen } from './screens/DesktopWallpaperScreen';
 import { PopoverScreen } from './screens/PopoverScreen';
 
 type DesktopRouteParams = RouteParams & { CardSwitcher: undefined };
@@ -18,4 +19,5 @@ export const desktopRoutes: RouteTable<DesktopRouteParams> = {
     Card: { component: CardSelectionRoute },
     CardSwitcher: { component: CardSwitcherSheet, presentation: 'sheet' },
     Settings: { component: DesktopSettingsScreen },
+    Wallpaper: { component: DesktopWallpaperScreen },
 };

@@ -1,4 +1,3 @@
-import Palette from 'lucide-react-native/icons/palette';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +5,6 @@ import { AppText } from '../../src/components/atoms/AppText';
 import { ProgressPills } from '../../src/components/atoms/ProgressPills';
 import { BingoBanner } from '../../src/components/grid/BingoBanner';
 import { Screen } from '../../src/components/layout/Screen';
-import { CircleButton } from '../../src/components/molecules/CircleButton';
 import { getGridCells } from '../../src/domain/grid';
 import { hasEnded } from '../../src/domain/period';
 import { getProgress } from '../../src/domain/progress';
@@ -15,8 +13,6 @@ import { useAppState } from '../../src/hooks/appContext';
 import { useCardDocument } from '../../src/hooks/useCardDocument';
 import { useCardTheme, useIsAllowed } from '../../src/hooks/usePlanAccess';
 import { formatTimeLeft } from '../../src/i18n/formatDate';
-import { translate } from '../../src/i18n/translate';
-import { useAppNavigation } from '../../src/navigation/useAppNavigation';
 import { useContentLayout } from '../../src/responsive/useContentLayout';
 import { CardBoard } from '../../src/screens/card/CardBoard';
 import { ProgressLine } from '../../src/screens/card/ProgressLine';
@@ -27,8 +23,8 @@ import { EndedRecap } from '../../src/screens/goals/EndedRecap';
 import { FillShortcuts } from '../../src/screens/goals/FillShortcuts';
 import { ThemeScope } from '../../src/theme/ThemeScope';
 import { spacing } from '../../src/theme/tokens';
+import { PopoverFooter } from './PopoverFooter';
 import { PopoverHeader } from './PopoverHeader';
-import { SetWallpaperButton, WallpaperProblemNotice } from './WallpaperControls';
 
 /** Shows the selected card, or the phone's welcome screen while there is no card. */
 export function PopoverScreen(): ReactElement {
@@ -71,30 +67,7 @@ function SelectedCard({ document }: { document: CardDocument }): ReactElement {
     );
 }
 
-function PopoverFooter({ cardId }: { cardId: string }): ReactElement {
-    const navigation = useAppNavigation();
-    return (
-        <View style={styles.footer}>
-            <WallpaperProblemNotice />
-            <View style={styles.actions}>
-                <SetWallpaperButton style={styles.wallpaperButton} />
-                <CircleButton
-                    icon={Palette}
-                    label={translate('desktop.wallpaper.style')}
-                    onPress={() => navigation.navigate('Wallpaper', { cardId })}
-                />
-            </View>
-            <AppText variant='caption' color='textSecondary' isCentered>
-                {translate('desktop.hint')}
-            </AppText>
-        </View>
-    );
-}
-
 const styles = StyleSheet.create({
     progress: { gap: spacing.sm },
     progressText: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
-    footer: { gap: spacing.sm },
-    actions: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-    wallpaperButton: { flex: 1 },
 });

@@ -1,8 +1,8 @@
 import { invoke } from '@tauri-apps/api/core';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../../src/services/services';
 import { DomDateInput } from '../dom/DomDateInput';
+import { PopoverFrameProvider } from '../shell/PopoverFrameProvider';
 import type { PopoverWindow } from '../shell/popoverWindow';
 import { createDesktopBackupFiles } from './createDesktopBackupFiles';
 import { createDesktopBilling } from './createDesktopBilling';
@@ -48,7 +48,7 @@ export async function createDesktopServices(
         },
         haptics: { playTick: doNothing, playSuccess: doNothing },
         DateInput: DomDateInput,
-        SafeAreaProvider,
+        SafeAreaProvider: PopoverFrameProvider,
         ...createDesktopImageServices(photoDirectory, popover, system),
         billing: createDesktopBilling(cloudDirectory, system),
         widgetHost: null,

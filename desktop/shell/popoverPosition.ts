@@ -1,3 +1,6 @@
+/** In points, as in tauri.conf.json. A window that has never been shown reports no size. */
+export const POPOVER_SIZE = { width: 400, height: 604 };
+
 /** In physical pixels. */
 export interface Bounds {
     x: number;

@@ -5,12 +5,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SystemService } from '../../src/services/core';
 import { findMonitorAt, getPrimaryMonitor } from './displays';
-import { type Bounds, getPopoverPosition } from './popoverPosition';
+import { type Bounds, getPopoverPosition, POPOVER_SIZE } from './popoverPosition';
 
 export const TRAY_ID = 'daubly';
 
-/** In points, as in tauri.conf.json. A window that has never been shown reports no size. */
-const POPOVER_WIDTH = 400;
+/** In points. */
 const MARGIN = 6;
 
 export interface PopoverWindow {
@@ -33,7 +32,7 @@ async function getOpeningPosition(): Promise<LogicalPosition> {
     const { x, y } = getPopoverPosition({
         workArea: { ...workArea.position, ...workArea.size },
         trayBounds,
-        popoverWidth: POPOVER_WIDTH * scaleFactor,
+        popoverWidth: POPOVER_SIZE.width * scaleFactor,
         margin: MARGIN * scaleFactor,
     });
     // A physical position would be converted with the scale factor of the window's previous display.

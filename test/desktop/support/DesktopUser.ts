@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import type { DesktopApp } from './DesktopApp';
 import { waitUntil } from './waitUntil';
 
@@ -69,6 +71,18 @@ export class DesktopUser {
         this.app.runProgram('xdotool', 'key', '--delay', '80', ...keys);
     }
 
+    /** Presses Tab until the control has the focus. */
+    async tabTo(name: string) {
+        await this.waitForControl(name);
+        await waitUntil(async () => {
+            const focusedName = await this.getFocusedName();
+            if (focusedName.startsWith(name)) return;
+            this.pressKeys('Tab');
+            await waitUntil(async () => assert.notEqual(await this.getFocusedName(), focusedName));
+            throw new Error(`Tab does not reach ${name}`);
+        });
+    }
+
     typeText(text: string) {
         this.app.runProgram('xdotool', 'type', '--delay', '30', '--', text);
     }
@@ -101,9 +115,10 @@ export class DesktopUser {
     }
 
     async waitForFocus(name: string) {
-        const script = `${FIND_CONTROL}
-            const { activeElement } = document;
-            if (findControl(arguments[0]) !== activeElement) throw new Error('Focused: ' + activeElement.ariaLabel);`;
-        await waitUntil(() => this.app.session.executeScript(script, name));
+        await waitUntil(async () => assert.equal((await this.getFocusedName()).slice(0, name.length), name));
+    }
+
+    private getFocusedName(): Promise<string> {
+        return this.app.session.executeScript("return document.activeElement.getAttribute('aria-label') ?? ''");
     }
 }
