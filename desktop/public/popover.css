@@ -24,3 +24,9 @@ textarea {
     -webkit-user-select: text;
     user-select: text;
 }
+
+/* A solid outline follows rounded corners. This blue has a contrast of 3:1 with the light and the dark themes. */
+:focus-visible:not(input, textarea) {
+    outline: 2px solid #2f7ff0;
+    outline-offset: 2px;
+}

@@ -36,7 +36,7 @@ describe('the popover', () => {
         await user.click('Paste a list');
         await user.click('Goals');
         user.typeText('Swim\rRead\r');
-        await user.waitForText('Preview');
+        await user.waitForText('2 goals to add');
         await user.click('Add goals');
         await user.waitForControl('Row 1, column 2: Read');
         expect(app.readErrorLog()).toBe('');

@@ -8,6 +8,7 @@ import tauriConfig from '../../../desktop/src-tauri/tauri.conf.json';
 import type { CardDocument } from '../../../src/domain/types';
 import { cardFormat } from '../../../src/storage/schemas';
 import { getCardKey } from '../../../src/storage/userDataRepository';
+import { listBusNames } from './sessionBus';
 import { waitUntil } from './waitUntil';
 import { WebDriverSession } from './WebDriverSession';
 
@@ -70,7 +71,11 @@ export class DesktopApp {
         const port = await findFreePort();
         const env = { ...this.environment, TAURI_WEBVIEW_AUTOMATION: 'true' };
         // A process group of its own, which the app and its web processes join.
-        this.driver = spawn('WebKitWebDriver', [`--port=${port}`], { env, detached: true, stdio: 'ignore' });
+        this.driver = spawn('WebKitWebDriver', [`--port=${port}`], {
+            env,
+            detached: true,
+            stdio: ['ignore', 'ignore', 'inherit'],
+        });
         const driverUrl = `http://127.0.0.1:${port}`;
         await waitUntil(() => WebDriverSession.getStatus(driverUrl));
         this.session = await WebDriverSession.create(driverUrl, BINARY_PATH, args);
@@ -91,6 +96,10 @@ export class DesktopApp {
             const statusPath = `/proc/${this.processId}/status`;
             const isRunning = existsSync(statusPath) && !readFileSync(statusPath, 'utf8').includes('(zombie)');
             if (isRunning) throw new Error(`The process with id=${this.processId} is still running`);
+            // While the name has an owner, a new process takes itself for a second instance and exits.
+            if (listBusNames(this).includes(`${tauriConfig.identifier}.SingleInstance`)) {
+                throw new Error('The single-instance bus name is still owned');
+            }
         });
     }
 }

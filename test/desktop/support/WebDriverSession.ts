@@ -2,10 +2,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 
+const TIMEOUT_MS = 45_000;
+
 async function sendCommand(method: string, url: string, body?: object) {
     const payload = body ? JSON.stringify(body) : '';
     const headers = { 'content-length': Buffer.byteLength(payload) };
-    const [response] = await once(request(url, { method, headers, agent: false }).end(payload), 'response');
+    const command = request(url, { method, headers, agent: false, timeout: TIMEOUT_MS });
+    command.on('timeout', () => command.destroy(new Error(`${method} ${url} timed out`)));
+    const [response] = await once(command.end(payload), 'response');
     const { value } = await json(response);
     if (response.statusCode !== 200) throw new Error(`${method} ${url} failed: ${value.error}: ${value.message}`);
     return value;
