@@ -1,19 +1,20 @@
+import { createMmkvStore } from '../../src/services/device/createMmkvStore';
 import type { AutomationFiles, LockScreenService, WidgetHost, WidgetServices } from '../../src/services/widgets';
+import { LAST_RUN_FILE_NAME } from '../../src/storage/widgetFileNames';
 
 const RUN_AGE_MS = 5 * 60_000;
 
 /** `lastRun` is the status of a run of the automation action five minutes ago, or null for no run. */
 function createFakeAutomationFiles(lastRun: string | null): AutomationFiles {
-    const files = new Map<string, string>();
-    if (lastRun) {
-        files.set('last-run.json', JSON.stringify({ version: 1, ranAt: Date.now() - RUN_AGE_MS, status: lastRun }));
-    }
+    const files = createMmkvStore('fake-automation-files');
+    const lastRunText = lastRun && JSON.stringify({ version: 1, ranAt: Date.now() - RUN_AGE_MS, status: lastRun });
     return {
         appVersion: 'browser',
-        listFiles: () => Promise.resolve([...files.keys()]),
-        read: (fileName) => Promise.resolve(files.get(fileName) ?? null),
-        write: (fileName, text) => Promise.resolve(void files.set(fileName, text)),
-        remove: (fileName) => Promise.resolve(void files.delete(fileName)),
+        listFiles: () => Promise.resolve(files.getKeys()),
+        read: (fileName) =>
+            Promise.resolve(fileName === LAST_RUN_FILE_NAME ? lastRunText : (files.read(fileName) ?? null)),
+        write: files.write,
+        remove: files.remove,
     };
 }
 

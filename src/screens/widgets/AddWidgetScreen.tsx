@@ -11,8 +11,8 @@ import { useAppStore, useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import type { HomeWidgetSize } from '../../services/widgets';
-import { ThemeScope } from '../../theme/ThemeScope';
-import { spacing } from '../../theme/tokens';
+import { ThemeScope, useColors } from '../../theme/ThemeScope';
+import { radii, spacing } from '../../theme/tokens';
 import { getAddWidgetSteps, WIDGET_LOCATIONS, type WidgetLocation } from './guideSteps';
 import { StepNumber } from './StepNumber';
 import { useWidgetSnapshot } from './useWidgetSnapshot';
@@ -56,9 +56,10 @@ export function AddWidgetScreen(): ReactElement {
 function Previews({ location }: { location: WidgetLocation }): ReactElement {
     const { snapshot, theme } = useWidgetSnapshot();
     const { isCompact } = useContentLayout();
+    const backdrop = [styles.backdrop, { backgroundColor: useColors().accentTint }];
     if (location === 'lock') {
         return (
-            <View style={styles.lockPreview}>
+            <View style={[backdrop, styles.lockPreview]}>
                 <AppText aria-hidden variant='bodyStrong' allowFontScaling={false} style={styles.clock}>
                     {translate('widgets.guide.pictures.clock')}
                 </AppText>
@@ -67,7 +68,7 @@ function Previews({ location }: { location: WidgetLocation }): ReactElement {
         );
     }
     return (
-        <View style={styles.homePreviews}>
+        <View style={[backdrop, styles.homePreviews]}>
             <ThemeScope theme={theme}>
                 {!isCompact && <SmallWidgetPreview snapshot={snapshot} />}
                 <MediumWidgetPreview snapshot={snapshot} />
@@ -108,8 +109,9 @@ function AddButtons({ requestWidget }: { requestWidget: (size: HomeWidgetSize) =
 const styles = StyleSheet.create({
     step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     fill: { flex: 1 },
+    backdrop: { padding: spacing.lg, borderRadius: radii.sheet },
     homePreviews: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.lg },
-    lockPreview: { alignItems: 'center', paddingBottom: spacing.sm },
+    lockPreview: { alignItems: 'center' },
     clock: { fontSize: 64, lineHeight: 80 },
     buttons: { flexDirection: 'row', gap: spacing.sm },
 });

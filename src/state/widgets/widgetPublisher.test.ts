@@ -182,6 +182,18 @@ describe('the scenes', () => {
         expect(readScene(services, document)).toEqual({ version: 1, scene: lapsedScene, lapsedScene: null });
     });
 
+    it('are written even when the snapshot cannot be', async () => {
+        const services = createFakeServices();
+        const document = buildDocument();
+        const { appStore } = await startWidgetStore(services, [document]);
+        services.widgetHost.writeError = new Error('write failed');
+
+        markSquare(appStore, document.card.id, 0);
+        await appStore.widgets.flush();
+
+        expect(readSceneText(services, document)).toContain('1/9');
+    });
+
     it('are removed with their card', async () => {
         const services = createFakeServices();
         const document = buildDocument();
