@@ -1,20 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { clickButton, type Scenario } from './scenario';
+import { chooseMenuAction, clickButton, type Scenario } from './scenario';
 
 const PRO_QUERY = 'fixture=demo&plan=yearly';
 
 const waitForText = (page: Page, text: string | RegExp) => page.getByText(text).last().waitFor();
-
-/** The action sheet ignores a click until its opening animation has ended. */
-async function chooseMenuAction(page: Page, name: string) {
-    const action = page.getByRole('dialog').getByRole('button', { name });
-    await action.waitFor();
-    await expect(async () => {
-        if (await action.isVisible()) await action.click({ timeout: 2000 });
-        await expect(action).toBeHidden({ timeout: 2000 });
-    }).toPass();
-}
 
 async function pressSyncSwitch(page: Page) {
     await clickButton(page, 'Settings');
