@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDocument } from '../../../test/buildDocument';
 import { createProServices } from '../../../test/fakes/createProServices';
-import { chooseAction, pressButton, pressByRole, renderCard } from '../../../test/renderApp';
+import { advanceTime, chooseAction, pressButton, pressByRole, renderCard } from '../../../test/renderApp';
 
 const buildEndedDocument = (title = 'November goals') =>
     buildDocument({ title, startDate: '2026-11-01', endDate: '2026-11-30', doneIndexes: [0, 1, 2, 4], createdAt: 1 });
@@ -46,6 +46,15 @@ it('replaces the card of a free user after the confirmation and opens the new on
     await chooseAction('Replace card');
     expect(getTitles(store)).toEqual(['January goals']);
     expect(screen.getByRole('heading', { name: 'January goals' })).toBeOnTheScreen();
+});
+
+it('keeps both cards after a purchase from the confirmation', async () => {
+    const { store } = await openNextPeriod();
+    await pressButton('Start new card');
+    await chooseAction('Keep both with Pro');
+    await pressButton('Start free trial');
+    await advanceTime(1000);
+    expect(getTitles(store)).toEqual(['January goals', 'November goals']);
 });
 
 it('exports a backup from the confirmation and keeps the card', async () => {

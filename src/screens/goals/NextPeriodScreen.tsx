@@ -40,7 +40,6 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
     const keepsOldCard = useIsAllowed({ type: 'createCard' });
-    const confirmReplacement = useReplaceConfirmation(card);
     const [typedTitle, setTypedTitle] = useState<string | null>(null);
     const [carryOver, setCarryOver] = useState<CarryOver>('all');
     const liftDiscardGuard = useDiscardGuard(typedTitle !== null);
@@ -60,6 +59,8 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
         showToast({ message: translate('goals.next.started') });
     }
 
+    const confirmReplacement = useReplaceConfirmation(card, startCard);
+
     return (
         <Screen
             header={<ScreenHeader leading='cancel' title={translate('goals.next.title')} />}
@@ -67,7 +68,7 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
                 <Button
                     label={translate('goals.next.start')}
                     isDisabled={titleError !== undefined}
-                    onPress={keepsOldCard ? startCard : () => confirmReplacement(startCard)}
+                    onPress={keepsOldCard ? startCard : confirmReplacement}
                 />
             }
         >

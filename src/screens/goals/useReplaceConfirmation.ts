@@ -3,14 +3,16 @@ import { useActionMenu } from '../../hooks/useActionMenu';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useBackupExport } from '../backup/useBackupExport';
+import { useUpgradeContinuation } from '../wallpaper/useUpgradeContinuation';
 
-/** Returns a function that asks before `card` is replaced. Only the destructive action calls `onConfirm`. */
-export function useReplaceConfirmation(card: Card): (onConfirm: () => void) => void {
+/** Returns a function that asks before `card` is replaced. `startCard` runs on confirmation or after an upgrade. */
+export function useReplaceConfirmation(card: Card, startCard: () => void): () => void {
     const navigation = useAppNavigation();
     const showMenu = useActionMenu();
     const exportBackup = useBackupExport();
+    const upgradeThenStartCard = useUpgradeContinuation(async () => startCard());
 
-    return (onConfirm) =>
+    return () =>
         showMenu({
             title: translate('goals.next.replace.title', { title: card.title }),
             message: translate('goals.next.replace.message'),
@@ -20,8 +22,8 @@ export function useReplaceConfirmation(card: Card): (onConfirm: () => void) => v
                     onPress: () => navigation.navigate('Share', { cardId: card.id }),
                 },
                 { label: translate('goals.next.replace.export'), onPress: () => void exportBackup() },
-                { label: translate('goals.next.replace.upgrade'), onPress: () => navigation.navigate('Upgrade') },
-                { label: translate('goals.next.replace.confirm'), isDestructive: true, onPress: onConfirm },
+                { label: translate('goals.next.replace.upgrade'), onPress: upgradeThenStartCard },
+                { label: translate('goals.next.replace.confirm'), isDestructive: true, onPress: startCard },
             ],
         });
 }
