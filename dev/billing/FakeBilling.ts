@@ -10,11 +10,12 @@ import type { Unsubscribe } from '../../src/services/core';
 export const BILLING_MODES = ['success', 'cancel', 'pending', 'slow', 'offline', 'declined'] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];
 
-export const FAKE_PLANS = [...PLANS, 'expired'] as const;
+export const FAKE_PLANS = [...PLANS, 'grace', 'expired'] as const;
 export type FakePlan = (typeof FAKE_PLANS)[number];
 
 export const SLOW_DELAY_MS = 3000;
 const TRIAL_DAY_COUNT = 7;
+const GRACE_DAY_COUNT = 16;
 
 const PRODUCTS: readonly Product[] = [
     { id: PRODUCT_IDS.yearly, plan: 'yearly', displayPrice: '$14.99', priceMicros: 14_990_000, trial: null },
@@ -40,6 +41,10 @@ export function createFakeEntitlement(plan: FakePlan, now: Timestamp): Entitleme
     const purchase = { ...entitlement, transactionId: `fake-${plan}` };
     if (plan === 'lifetime') return { ...purchase, plan, status: 'active' };
     if (plan === 'expired') return { ...purchase, plan: 'yearly', status: 'expired', expiresAt: now };
+    if (plan === 'grace') {
+        const expiresAt = addDays(now, GRACE_DAY_COUNT).getTime();
+        return { ...purchase, plan: 'yearly', status: 'grace', expiresAt, willRenew: true };
+    }
     const expiresAt = addMonths(now, plan === 'yearly' ? 12 : 1).getTime();
     return { ...purchase, plan, status: 'active', expiresAt, willRenew: true };
 }

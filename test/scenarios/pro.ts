@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 
 import { clickButton, type Scenario } from './scenario';
 
@@ -28,7 +29,21 @@ export const proScenarios: Scenario[] = [
     createUpgradeScenario('restore-failed', 'billingMode=offline', ['Restore Purchase'], 'Couldn’t reach the store'),
     createUpgradeScenario('expired', 'plan=expired', [], 'Subscribe yearly'),
     createUpgradeScenario('subscribed', 'plan=yearly', [], 'You have Pro'),
+    createUpgradeScenario('grace', 'plan=grace', [], 'a problem with your payment'),
     createUpgradeScenario('lifetime', 'plan=lifetime', [], 'You have Pro'),
     createUpgradeScenario('terms', '', ['Terms'], 'Your cards are yours'),
     createUpgradeScenario('privacy', '', ['Privacy'], 'On your device'),
+    {
+        name: 'pro-needs-connection',
+        query: 'plan=yearly',
+        async open(page) {
+            await clickButton(page, 'Settings');
+            await page.getByText(/^Yearly/).waitFor();
+            await page.clock.setSystemTime(addDays(Date.now(), 8));
+            await page.goto(`${page.url()}&billingMode=offline`);
+            await clickButton(page, 'Settings');
+            await clickButton(page, /^Daubly Pro,/);
+            await page.getByText('no need to buy again').waitFor();
+        },
+    },
 ];

@@ -53,20 +53,24 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
                     subtitle={translate(`pro.${documentId}.summary.message`)}
                 />
             </RowGroup>
-            {sectionKeys.map((sectionKey) => (
-                <View key={sectionKey} style={styles.section}>
-                    <AppText role='heading' variant='subheading'>
-                        {translate(`pro.${sectionKey}.title`)}
-                    </AppText>
-                    <AppText selectable color='textSecondary'>
-                        {translate(`pro.${sectionKey}.body`)}
-                    </AppText>
-                </View>
-            ))}
+            {/* A focusable region can be scrolled with the keyboard. */}
+            <View tabIndex={0} style={styles.sections}>
+                {sectionKeys.map((sectionKey) => (
+                    <View key={sectionKey} style={styles.section}>
+                        <AppText role='heading' variant='subheading'>
+                            {translate(`pro.${sectionKey}.title`)}
+                        </AppText>
+                        <AppText selectable color='textSecondary'>
+                            {translate(`pro.${sectionKey}.body`)}
+                        </AppText>
+                    </View>
+                ))}
+            </View>
         </Screen>
     );
 }
 
 const styles = StyleSheet.create({
-    section: { gap: spacing.xs, marginTop: spacing.xs, paddingHorizontal: spacing.xs },
+    sections: { gap: spacing.xl, padding: spacing.xs },
+    section: { gap: spacing.xs },
 });

@@ -32,6 +32,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     const { billing } = useAppStore();
     const { operation, hasPendingPurchase, needsConnection } = useBillingState();
     const { catalog, reloadCatalog } = useCatalog();
+    const { isCompact } = useContentLayout();
     const [selectedProductId, setSelectedProductId] = useState<string>();
     const [hasPurchaseFailed, setPurchaseFailed] = useState(false);
     const products = catalog?.status === 'ready' ? catalog.products : [];
@@ -55,6 +56,12 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
         setPurchaseFailed((await billing.purchase(id)) === 'failed');
     }
 
+    function retryConnection(): void {
+        clearResults();
+        reloadCatalog();
+        void billing.recheckIfDue();
+    }
+
     const restoreLink = {
         label: translate(restorePurchase.isRestoring ? 'pro.restoring' : 'pro.restore'),
         isDisabled: operation !== null,
@@ -74,10 +81,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
                     icon={RefreshCw}
                     label={translate(catalog ? 'common.tryAgain' : 'pro.loadingPrices')}
                     isBusy={!catalog}
-                    onPress={() => {
-                        clearResults();
-                        reloadCatalog();
-                    }}
+                    onPress={retryConnection}
                 />
             )}
             <AppText variant='caption' color='textSecondary' isCentered style={styles.terms}>
@@ -87,9 +91,10 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
         </>
     );
 
-    // A notice takes the feature list's space, so that it does not cover the selected plan.
+    // A notice takes the feature list's space where it would otherwise cover the content.
+    const hasFeatureList = !notice || (!selectedProduct && !isCompact);
     return (
-        <ProPage tagline={tagline} footer={footer} hasFeatureList={!notice || !selectedProduct}>
+        <ProPage tagline={tagline} footer={footer} hasFeatureList={hasFeatureList}>
             {catalog === null && <PlanOptionsSkeleton />}
             {catalog?.status === 'unavailable' && (
                 <Notice

@@ -178,6 +178,15 @@ describe('an existing customer', () => {
         await openUpgrade('offline', services);
         expect(screen.getByText(/no need to buy again/)).toBeOnTheScreen();
     });
+
+    it('gets Pro back on retry once the device is online', async () => {
+        const services = createProServices();
+        services.system.time += 7 * DAY_MS;
+        await openUpgrade('offline', services);
+        services.billing.mode = 'success';
+        await pressButton('Try again');
+        expect(getButton(/^Daubly Pro, Yearly/)).toBeOnTheScreen();
+    });
 });
 
 it('directs a desktop user to the phone', async () => {
