@@ -33,11 +33,14 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     const { operation, hasPendingPurchase, needsConnection } = useBillingState();
     const { catalog, reloadCatalog } = useCatalog();
     const { isCompact } = useContentLayout();
+    const { fontScale } = useWindowDimensions();
     const [selectedProductId, setSelectedProductId] = useState<string>();
     const [hasPurchaseFailed, setPurchaseFailed] = useState(false);
     const products = catalog?.status === 'ready' ? catalog.products : [];
     const selectedProduct = products.find(({ id }) => id === selectedProductId) ?? products[0];
     const notice = getNotice();
+    // With large text on a small screen, a whole notice would leave no space for the plans.
+    const isNoticeTitleOnly = products.length > 0 && isCompact && fontScale > MAX_FULL_NOTICE_FONT_SCALE;
 
     function getNotice(): BillingNotice | null {
         if (hasPurchaseFailed) return getBillingNotice('purchaseFailed');
@@ -73,7 +76,11 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
 
     const footer = (
         <>
-            {notice && <FooterNotice notice={notice} />}
+            {notice && (
+                <View style={styles.notice}>
+                    {isNoticeTitleOnly ? <Notice tone={notice.tone} message={notice.title} /> : <Notice {...notice} />}
+                </View>
+            )}
             {selectedProduct ? (
                 <PurchaseButton product={selectedProduct} onPress={() => void purchaseProduct(selectedProduct)} />
             ) : (
@@ -112,21 +119,6 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
                 />
             )}
         </ProPage>
-    );
-}
-
-/** With large text on a small screen, only the title fits without hiding the plans. */
-function FooterNotice({ notice }: { notice: BillingNotice }): ReactElement {
-    const { isCompact } = useContentLayout();
-    const { fontScale } = useWindowDimensions();
-    return (
-        <View style={styles.notice}>
-            {isCompact && fontScale > MAX_FULL_NOTICE_FONT_SCALE ? (
-                <Notice tone={notice.tone} message={notice.title} />
-            ) : (
-                <Notice {...notice} />
-            )}
-        </View>
     );
 }
 

@@ -1,9 +1,9 @@
 import { toCalendarDate } from '../../domain/period';
 import type { Product, TrialPeriod } from '../../domain/product';
-import type { AppState } from '../../state/appState';
-import type { BillingState } from '../../state/billing/billingController';
 import { formatDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
+import type { AppState } from '../../state/appState';
+import type { BillingState } from '../../state/billing/billingController';
 
 export function formatTrial({ unit, count }: TrialPeriod): string {
     return translate(`pro.trial.${unit}`, { count });
