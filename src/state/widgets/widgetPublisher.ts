@@ -85,11 +85,10 @@ export function createWidgetPublisher(context: ControllerContext, entitlementSto
     }
 
     function handleStateChange(state: AppState, previous: AppState): void {
-        if (affectsWallpapers(state, previous) || state.settings.widgetCardId !== previous.settings.widgetCardId) {
-            publishEverything();
-        } else if (state.cards !== previous.cards) {
-            runTask(publishCardIndex);
-        }
+        if (affectsWallpapers(state, previous)) return publishEverything();
+        const isWidgetCardChanged = state.settings.widgetCardId !== previous.settings.widgetCardId;
+        if (isWidgetCardChanged) runTask(publishSnapshot);
+        if (isWidgetCardChanged || state.cards !== previous.cards) runTask(publishCardIndex);
     }
 
     function start(): Unsubscribe {
