@@ -1,7 +1,7 @@
-import cardFixture from '../../test/fixtures/card-v1.json';
-import settingsFixture from '../../test/fixtures/settings-v1.json';
 import { buildDocument } from '../../test/buildDocument';
 import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore';
+import cardFixture from '../../test/fixtures/card-v1.json';
+import settingsFixture from '../../test/fixtures/settings-v1.json';
 import { cardFormat } from './schemas';
 import { createUserDataRepository, getCardKey } from './userDataRepository';
 

@@ -51,6 +51,8 @@ function CardPage({ document }: { document: CardDocument }): ReactElement {
     const isEnded = useAppState((state) => hasEnded(card, state.today));
     const progress = getProgress(document);
     const hasEmptyCells = getGridCells(document).some((cell) => cell.isEmpty);
+    // On a small screen they go above the grid, which would push them out of sight.
+    const shortcuts = isEditable && hasEmptyCells && <FillShortcuts document={document} />;
     const menuButton = (
         <CircleButton icon={Ellipsis} label={translate('card.menu.open')} onPress={() => showMenu({ actions })} />
     );
@@ -70,8 +72,9 @@ function CardPage({ document }: { document: CardDocument }): ReactElement {
                 <ProgressLine progress={progress} />
                 <ProgressPills doneCount={progress.doneCount} totalCount={progress.totalCount} />
             </Panel>
+            {isCompact && shortcuts}
             <CardBoard document={document} width={contentWidth} />
-            {isEditable && hasEmptyCells && <FillShortcuts document={document} />}
+            {!isCompact && shortcuts}
             {isEditable && !hasEmptyCells && (
                 <AppText variant='caption' color='textSecondary' isCentered>
                     {translate('card.hint')}
@@ -84,17 +87,20 @@ function CardPage({ document }: { document: CardDocument }): ReactElement {
 const CardHeading = memo(function CardHeading({ card, isCompact }: { card: Card; isCompact: boolean }): ReactElement {
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
+    // No-break spaces move the whole phrase to the next line.
+    const timeLeft = formatTimeLeft(card, today).replaceAll(' ', '\u00A0');
     const largeVariant = getTextLength(card.title) > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
     return (
         <View style={isCompact && styles.compactHeading}>
             <CardTitle
                 role='heading'
                 title={card.title}
+                numberOfLines={isCompact ? 2 : undefined}
                 variant={isCompact ? 'subheading' : largeVariant}
                 isCentered={isCompact}
             />
             <AppText variant={isCompact ? 'caption' : 'small'} color='textSecondary' isCentered={isCompact}>
-                {`${formatPeriod(card, locale)} · ${formatTimeLeft(card, today)}`}
+                {`${formatPeriod(card, locale)} · ${timeLeft}`}
             </AppText>
         </View>
     );

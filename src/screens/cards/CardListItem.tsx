@@ -18,6 +18,7 @@ import { useCardTheme, useIsAllowed } from '../../hooks/usePlanAccess';
 import { formatDate, formatTimeLeft } from '../../i18n/formatDate';
 import { formatBingoStatus, formatFraction } from '../../i18n/formatProgress';
 import { translate } from '../../i18n/translate';
+import { useContentLayout } from '../../responsive/useContentLayout';
 import { ThemeScope, useColors, usePalette } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -47,6 +48,7 @@ function CardSummary({ document, onPress }: { document: CardDocument; onPress():
     const { card } = document;
     const colors = useColors();
     const palette = usePalette();
+    const { isCompact } = useContentLayout();
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
     const isEditable = useIsAllowed({ type: 'editCard', cardId: card.id });
@@ -69,7 +71,7 @@ function CardSummary({ document, onPress }: { document: CardDocument; onPress():
                 },
             ]}
         >
-            <MiniGrid size={card.size} width={84} doneIndexes={doneIndexes} palette={palette} />
+            <MiniGrid size={card.size} width={isCompact ? 64 : 84} doneIndexes={doneIndexes} palette={palette} />
             <View style={styles.summary}>
                 <View style={styles.row}>
                     <CardTitle title={card.title} variant='subheading' numberOfLines={2} style={styles.title} />

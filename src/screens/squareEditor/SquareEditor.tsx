@@ -54,6 +54,12 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
         goalInput.current?.focus();
     }
 
+    function changeGoal(text: string): void {
+        // On the desktop, Enter in a multiline field inserts a line break instead of submitting.
+        if (text.includes('\n') && text.replace('\n', '') === fields.text) saveAndContinue();
+        else updateFields({ text });
+    }
+
     function clearSquare(): void {
         squareActions.clearSquare(square.cardId, square.id);
         closeSheet();
@@ -85,16 +91,16 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
         >
             <TextField
                 ref={goalInput}
+                multiline
                 label={translate('card.editor.text')}
                 placeholder={translate('card.editor.textPlaceholder')}
                 value={fields.text}
-                onChangeText={(text) => updateFields({ text })}
+                onChangeText={changeGoal}
                 lengthLimit={MAX_GOAL_LENGTH}
                 error={goalError && translate(`card.errors.${goalError}`, { limit: MAX_GOAL_LENGTH })}
                 autoFocus={cell.isEmpty}
                 enterKeyHint={nextEmptyCell ? 'next' : 'done'}
-                // react-native-web, which the desktop uses, does not read `submitBehavior`.
-                blurOnSubmit={false}
+                submitBehavior='submit'
                 onSubmitEditing={saveAndContinue}
                 style={styles.goal}
             />
