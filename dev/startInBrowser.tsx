@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 
 import { App } from '../App';
+import { labelActionSheets } from '../desktop/dom/labelActionSheets';
 import { createAppStore } from '../src/state/appStore';
 import { FONT_FILES } from '../src/theme/fonts';
 import { createBrowserServices } from './createBrowserServices';
@@ -16,6 +17,7 @@ export function startInBrowser(): void {
     const store = createAppStore(services);
     store.start();
     addPhoneFrame();
+    labelActionSheets();
 
     registerRootComponent(function BrowserRoot(): ReactElement | null {
         const [areFontsLoaded, fontError] = useFonts(FONT_FILES);

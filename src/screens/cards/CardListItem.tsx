@@ -75,7 +75,7 @@ function CardSummary({ document, onPress }: { document: CardDocument; onPress():
             <View style={styles.summary}>
                 <View style={styles.row}>
                     <CardTitle title={card.title} variant='subheading' numberOfLines={2} style={styles.title} />
-                    {!isEditable && <Lock size={16} color={colors.textSecondary} />}
+                    {!isEditable && <Lock size={16} color={colors.textSecondary} style={styles.lock} />}
                 </View>
                 <AppText variant='caption' color='textSecondary'>
                     {details}
@@ -104,4 +104,5 @@ const styles = StyleSheet.create({
     summary: { flex: 1, gap: 5 },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
     title: { flexShrink: 1 },
+    lock: { flexShrink: 0 },
 });
