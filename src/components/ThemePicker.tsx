@@ -13,7 +13,7 @@ import { MiniGrid } from './atoms/MiniGrid';
 import { ScalePressable } from './atoms/ScalePressable';
 import { ShapeLayer } from './scene/ShapeLayer';
 
-const TILE_SIDES = { row: 58, grid: 78 };
+const TILE_SIDES = { row: 54, grid: 78 };
 const RING_WIDTH = 2;
 const RING_GAP = 2;
 const BACKDROP_SIZE = { width: 400, height: 400 };

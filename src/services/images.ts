@@ -5,7 +5,7 @@ import type { BackgroundPhotoService } from './backgroundPhotos';
 
 /** A PNG of exactly the scene's pixel size. */
 export interface CapturedImage {
-    /** A `file://` URI of a temporary file on a phone; a `data:` URI in a DOM. */
+    /** A `data:` URI in a DOM. On a phone, the `file://` URI of a temporary file that later captures delete. */
     uri: string;
     /** The scene has a photo that is missing or unreadable, and the image was drawn without it. */
     isPhotoOmitted: boolean;

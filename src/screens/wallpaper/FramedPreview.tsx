@@ -17,6 +17,7 @@ const BEZEL_WIDTH = 5;
 /** The height of everything else on the Wallpaper screen. */
 const CONTROLS_HEIGHT = 476;
 const MIN_HEIGHT_RATIO = 0.42;
+const MAX_HEIGHT_RATIO = 0.52;
 
 interface FramedPreviewProps {
     scene: Scene;
@@ -29,7 +30,8 @@ interface FramedPreviewProps {
 export function FramedPreview({ scene, photo, themeName, onPress }: FramedPreviewProps): ReactElement {
     const colors = useColors();
     const { contentWidth, windowHeight } = useContentLayout();
-    const height = Math.max(windowHeight - CONTROLS_HEIGHT, windowHeight * MIN_HEIGHT_RATIO);
+    const freeHeightRatio = 1 - CONTROLS_HEIGHT / windowHeight;
+    const height = windowHeight * Math.min(MAX_HEIGHT_RATIO, Math.max(MIN_HEIGHT_RATIO, freeHeightRatio));
     const width = Math.min(contentWidth - 2 * BEZEL_WIDTH, (height * scene.width) / scene.height);
     const screenRadius = width * (isTabletScreen(scene) ? 0.04 : 0.14);
     const boxShadow = `0 0 0 1px ${colors.track}, 0 8px 32px ${addAlpha(colors.accent, 0.22)}`;

@@ -1,10 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Image, PixelRatio, StyleSheet } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { ViewShotRasterizer } from './ViewShotRasterizer';
 
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(), releaseCapture: jest.fn() }));
 
 const SCENE = { width: 393, height: 852, scale: 3, backdrop: [], photo: null, shapes: [] };
 const PHOTO_PROPS = { scene: { ...SCENE, photo: { fileName: 'a.jpg', opacity: 1 } }, photoUri: 'file:///a.jpg' };
@@ -53,6 +53,15 @@ describe('ViewShotRasterizer', () => {
         const { onCapture } = renderRasterizer();
         await finishLayout();
         expect(onCapture).toHaveBeenCalledWith('file:///tmp/capture.png');
+    });
+
+    it('deletes a capture once four newer ones exist', async () => {
+        for (const number of [1, 2, 3, 4, 5]) {
+            captureRef.mockResolvedValue(`/tmp/${number}.png`);
+            renderRasterizer();
+            await finishLayout();
+        }
+        expect(releaseCapture).toHaveBeenLastCalledWith('/tmp/1.png');
     });
 
     it('waits for layout', async () => {

@@ -1,10 +1,14 @@
 import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState, PixelRatio, StyleSheet, View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import { SceneView } from '../../../components/scene/SceneView';
 import { getPixelSize } from '../../../scene/imageSize';
 import type { SceneRasterizerProps } from '../../images';
+
+/** Lock Screen updates capture after every change. The latest files may still be being saved or shared. */
+const MAX_KEPT_CAPTURES = 4;
+const keptCapturePaths: string[] = [];
 
 function subscribeToAppState(listener: () => void): () => void {
     const subscription = AppState.addEventListener('change', listener);
@@ -15,6 +19,8 @@ async function captureView(view: View | null): Promise<string> {
     // `width` and `height` are points on iOS and pixels on Android, so the view's own size sets the image's.
     // Without `useRenderInContext`, iOS can return a blank image for a large view.
     const path = await captureRef(view, { format: 'png', result: 'tmpfile', useRenderInContext: true });
+    keptCapturePaths.unshift(path);
+    keptCapturePaths.splice(MAX_KEPT_CAPTURES).forEach((oldPath) => releaseCapture(oldPath));
     // iOS returns a bare path.
     return path.startsWith('/') ? `file://${path}` : path;
 }
