@@ -98,7 +98,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
         backgroundColor: BACKGROUND_COLOR,
-        web: { favicon: resolvePath('assets/favicon.png') },
+        // Expo reads this one path from the working directory, not from `projectRoot`.
+        web: { favicon: path.relative(process.cwd(), path.join(__dirname, 'assets/favicon.png')) },
         ios: {
             bundleIdentifier: identifiers.applicationId,
             buildNumber: '1',
