@@ -8,8 +8,6 @@ const nativePackages = [
     '@react-navigation',
     'standard-navigation',
     'lucide-react-native',
-    'i18n-js',
-    'make-plural',
     'linebreak',
     'unicode-trie',
 ];

@@ -1,4 +1,4 @@
-import { I18n } from 'i18n-js';
+import i18n from 'i18n-js';
 
 import { en } from './locales/en';
 
@@ -9,7 +9,7 @@ type KeyPath<Node> = {
 
 export type TranslationKey = KeyPath<typeof en>;
 
-const i18n = new I18n({ en });
+i18n.translations = { en };
 
 /** Fills `%{name}` placeholders from `values`; `values.count` selects the plural form. */
 export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
