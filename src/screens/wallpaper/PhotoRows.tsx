@@ -10,11 +10,11 @@ import type { Card } from '../../domain/types';
 import { useAppStore } from '../../hooks/appContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
 import { useIsAllowed } from '../../hooks/usePlanAccess';
+import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import { useColors } from '../../theme/ThemeScope';
 import { sizes, spacing } from '../../theme/tokens';
 import type { PhotoOpacity } from './usePhotoOpacity';
-import { useUpgradeContinuation } from './useUpgradeContinuation';
 
 interface PhotoRowsProps {
     card: Card;

@@ -8,10 +8,10 @@ import { Button } from '../../components/molecules/Button';
 import { Notice } from '../../components/molecules/Notice';
 import type { CardDocument } from '../../domain/types';
 import { useServices } from '../../hooks/appContext';
+import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import { spacing } from '../../theme/tokens';
 import type { ThemeChoice } from './useThemeChoice';
-import { useUpgradeContinuation } from './useUpgradeContinuation';
 import { useWallpaperSave } from './useWallpaperSave';
 
 interface SaveFooterProps extends Pick<ThemeChoice, 'theme' | 'isPreview'> {
