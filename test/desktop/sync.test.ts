@@ -12,7 +12,10 @@ import { buildCurrentDocument, installDesktop } from './support/launchDesktop';
 import { getTrayTitle } from './support/trayMenu';
 import { waitUntil } from './support/waitUntil';
 
-const ICLOUD_CONTAINER = 'Library/Mobile Documents/iCloud~app~daubly/Documents';
+// The phone's real file operations finish at any time, also outside `act`.
+beforeEach(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Waits while the phone's fake timers run. */
 function waitOnPhone(assertion: () => void) {
@@ -107,7 +110,7 @@ describe('sync with the phone', () => {
         const { app, user } = installDesktop(buildCurrentDocument());
         const photoPath = path.join(app.homeDirectory, 'photo.png');
         copyFileSync('assets/icon.png', photoPath);
-        await startPhone(path.join(app.homeDirectory, ICLOUD_CONTAINER));
+        await startPhone(app.iCloudDirectory);
         await app.launch();
         await user.waitForText('Turn on sync to see your phone’s cards here');
 

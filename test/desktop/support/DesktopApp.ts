@@ -6,6 +6,7 @@ import path from 'node:path';
 
 import tauriConfig from '../../../desktop/src-tauri/tauri.conf.json';
 import type { CardDocument } from '../../../src/domain/types';
+import identifiers from '../../../src/identifiers.json';
 import { cardFormat } from '../../../src/storage/schemas';
 import { getCardKey } from '../../../src/storage/userDataRepository';
 import { listBusNames } from './sessionBus';
@@ -13,6 +14,7 @@ import { waitUntil } from './waitUntil';
 import { WebDriverSession } from './WebDriverSession';
 
 export const BINARY_PATH = process.env.DAUBLY_DESKTOP_BINARY;
+const ICLOUD_NAME = identifiers.iCloudContainer.replaceAll('.', '~');
 
 async function findFreePort() {
     const server = createServer().listen(0, '127.0.0.1');
@@ -28,6 +30,7 @@ export class DesktopApp {
     readonly homeDirectory = mkdtempSync(path.join(process.env.XDG_RUNTIME_DIR, "Jo's home "));
     readonly appDirectory = path.join(this.homeDirectory, '.local/share', tauriConfig.identifier);
     readonly dataDirectory = path.join(this.appDirectory, 'data');
+    readonly iCloudDirectory = path.join(this.homeDirectory, 'Library/Mobile Documents', ICLOUD_NAME, 'Documents');
     readonly environment: NodeJS.ProcessEnv = {
         ...process.env,
         HOME: this.homeDirectory,

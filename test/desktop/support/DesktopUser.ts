@@ -5,12 +5,16 @@ import { waitUntil } from './waitUntil';
 
 const POPOVER_TITLE = '^Daubly$';
 
-/** Defines `findControl(name)`: the control of the top screen whose accessible name starts with `name`. */
+/** Defines `findControl(name)`: the control of the top screen whose accessible name starts with the words `name`. */
 const FIND_CONTROL = `
+    const hasName = (element, name) => {
+        const label = element.getAttribute('aria-label') ?? element.textContent;
+        return label.startsWith(name) && !/[a-z]/.test(label.charAt(name.length));
+    };
     const findControl = (name) => {
         const control = [...document.querySelectorAll('[aria-label], [role=button]')].findLast(
             (element) =>
-                (element.getAttribute('aria-label') ?? element.textContent).startsWith(name) &&
+                hasName(element, name) &&
                 element.matches('[tabindex], button, input, textarea') &&
                 element.getClientRects().length > 0 &&
                 !element.closest('[aria-hidden=true]'),
