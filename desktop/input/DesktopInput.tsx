@@ -9,6 +9,7 @@ import { getSelectedDocument } from '../selectedCard';
 import type { PopoverWindow } from '../shell/popoverWindow';
 import { createFocusHistory, isActionSheetOpen, moveFocus } from './focus';
 import { ARROW_DIRECTIONS, findSquareElement, focusAdjacentSquare, focusFirstSquare, getSquareId } from './squares';
+import { scrollRowWithWheel } from './wheel';
 
 /** react-native-web presses these with Enter only. */
 const TOGGLE_SELECTOR = '[role="switch"], [role="radio"], [role="checkbox"], [role="tab"]';
@@ -63,6 +64,7 @@ function addInputListeners(store: AppStore, navigation: AppNavigation, popover: 
     window.addEventListener('keydown', handleKeyDown, options);
     window.addEventListener('contextmenu', handleContextMenu, options);
     window.addEventListener('pointerdown', handlePointerDown, options);
+    window.addEventListener('wheel', scrollRowWithWheel, { ...options, passive: false });
     window.addEventListener('focusin', focusHistory.record, options);
     const unsubscribe = navigation.addListener('state', focusHistory.restore);
     return () => {

@@ -5,6 +5,7 @@ body {
     overflow: hidden;
     background: transparent;
     cursor: default;
+    scrollbar-color: #88888899 transparent;
     -webkit-user-select: none;
     user-select: none;
 }
@@ -12,6 +13,16 @@ body {
 /* On the body, so that it also clips the action sheet, which is mounted beside #root. */
 body {
     clip-path: inset(0 round 16px);
+}
+
+/* Separates the popover from a desktop of the same colour, such as the card's own wallpaper. */
+body::after {
+    content: '';
+    position: fixed;
+    inset: 0;
+    border: 1px solid #88888855;
+    border-radius: 16px;
+    pointer-events: none;
 }
 
 #root {

@@ -8,8 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardTitle } from '../../src/components/atoms/CardTitle';
 import { ScalePressable } from '../../src/components/atoms/ScalePressable';
 import { CircleButton } from '../../src/components/molecules/CircleButton';
+import { getGridCells } from '../../src/domain/grid';
 import type { CardDocument } from '../../src/domain/types';
 import { useActionMenu } from '../../src/hooks/useActionMenu';
+import { useIsAllowed } from '../../src/hooks/usePlanAccess';
 import { translate } from '../../src/i18n/translate';
 import { useCardMenuActions } from '../../src/screens/card/useCardMenuActions';
 import { useColors } from '../../src/theme/ThemeScope';
@@ -21,7 +23,14 @@ export function PopoverHeader({ document }: { document: CardDocument }): ReactEl
     const navigation = useNavigation<DesktopNavigation>();
     const colors = useColors();
     const showMenu = useActionMenu();
+    const isEditable = useIsAllowed({ type: 'editCard', cardId });
+    const hasEmptyCells = getGridCells(document).some((cell) => cell.isEmpty);
+    const fillActions = [
+        { label: translate('goals.paste.title'), onPress: () => navigation.navigate('PasteList', { cardId }) },
+        { label: translate('goals.ideas.title'), onPress: () => navigation.navigate('Ideas', { cardId }) },
+    ];
     const actions = [
+        ...(isEditable && hasEmptyCells ? fillActions : []),
         { label: translate('desktop.menu.saveImage'), onPress: () => navigation.navigate('Share', { cardId }) },
         ...useCardMenuActions(document),
     ];

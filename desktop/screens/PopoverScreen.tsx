@@ -5,7 +5,6 @@ import { AppText } from '../../src/components/atoms/AppText';
 import { ProgressPills } from '../../src/components/atoms/ProgressPills';
 import { BingoBanner } from '../../src/components/grid/BingoBanner';
 import { Screen } from '../../src/components/layout/Screen';
-import { getGridCells } from '../../src/domain/grid';
 import { hasEnded } from '../../src/domain/period';
 import { getProgress } from '../../src/domain/progress';
 import type { CardDocument } from '../../src/domain/types';
@@ -20,7 +19,6 @@ import { ReadOnlyNotice } from '../../src/screens/card/ReadOnlyNotice';
 import { CardsScreen } from '../../src/screens/cards/CardsScreen';
 import { UnreadableDataNotices } from '../../src/screens/cards/UnreadableDataNotices';
 import { EndedRecap } from '../../src/screens/goals/EndedRecap';
-import { FillShortcuts } from '../../src/screens/goals/FillShortcuts';
 import { ThemeScope } from '../../src/theme/ThemeScope';
 import { spacing } from '../../src/theme/tokens';
 import { PopoverFooter } from './PopoverFooter';
@@ -39,13 +37,12 @@ function SelectedCard({ document }: { document: CardDocument }): ReactElement {
     const today = useAppState((state) => state.today);
     const isEditable = useIsAllowed({ type: 'editCard', cardId: card.id });
     const progress = getProgress(document);
-    const hasEmptyCells = getGridCells(document).some((cell) => cell.isEmpty);
 
     return (
         <ThemeScope theme={useCardTheme(card)}>
             <Screen
                 header={<PopoverHeader document={document} />}
-                footer={<PopoverFooter cardId={card.id} />}
+                footer={<PopoverFooter document={document} />}
                 overlay={<BingoBanner card={card} />}
             >
                 <UnreadableDataNotices />
@@ -60,7 +57,6 @@ function SelectedCard({ document }: { document: CardDocument }): ReactElement {
                     </View>
                     <ProgressPills doneCount={progress.doneCount} totalCount={progress.totalCount} height={6} />
                 </View>
-                {isEditable && hasEmptyCells && <FillShortcuts document={document} />}
                 <CardBoard document={document} width={contentWidth} />
             </Screen>
         </ThemeScope>

@@ -28,7 +28,13 @@ async function installApp() {
     const fileName = formatEntitlementFileName(createTestId());
     const entitlement = createFakeEntitlement('lifetime', Date.now());
     await writeJsonFile(new NodeCloudDirectory(app.iCloudDirectory), fileName, entitlementFileFormat, entitlement);
-    const settings = { syncEnabled: true, lastSyncAt: null, syncError: null, widgetCardId: null, defaultThemeId: 'ink' };
+    const settings = {
+        syncEnabled: true,
+        lastSyncAt: null,
+        syncError: null,
+        widgetCardId: null,
+        defaultThemeId: 'ink',
+    };
     app.writeDataFile('user/settings', settingsFormat.encode(settings));
     app.writeDataFile('installation/desktopWallpaper', readFileSync('test/fixtures/desktop-wallpaper-v1.json'));
     return app;

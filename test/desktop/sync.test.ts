@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import path from 'node:path';
 
+import { translate } from '../../src/i18n/translate';
 import { getSquareAt } from '../buildDocument';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { seedPlan } from '../fakes/createProServices';
@@ -38,7 +39,7 @@ async function startPhone(directoryPath: string) {
     const { store } = await renderApp({ services: seedPlan(services, 'yearly'), documents: [document] });
     const getSettings = () => store.state.getState().settings;
     await pressButton('Settings');
-    await pressByRole('switch', /^Sync with iCloud/);
+    await pressByRole('switch', new RegExp(translate('sync.toggle.iCloud')));
     await waitOnPhone(() => expect(getSettings().lastSyncAt).not.toBeNull());
     await pressButton('Back');
     await pressButton(/^This year,/);
@@ -52,7 +53,7 @@ async function startConnectedDevices() {
     const phone = await startPhone(directoryPath);
     await app.launch();
     await user.click('Settings');
-    await user.click('Sync through a folder');
+    await user.click(translate('sync.toggle.folder'));
     await user.waitForText('Get Pro on your phone');
     await user.click('Sync folder');
     await user.choosePath('^Choose the folder', directoryPath);

@@ -62,7 +62,8 @@ pub fn get_sync_directory(app: AppHandle) -> tauri::Result<Option<SyncDirectory>
 /// Returns false if the user cancels the dialog.
 #[tauri::command(async)]
 pub fn pick_sync_directory(app: AppHandle, window: Window, title: String) -> tauri::Result<bool> {
-    let Some(selection) = app.dialog().file().set_parent(&window).set_title(title).blocking_pick_folder() else {
+    let dialog = app.dialog().file().set_parent(&window).set_title(title).set_directory(app.path().home_dir()?);
+    let Some(selection) = dialog.blocking_pick_folder() else {
         return Ok(false);
     };
     write_picked_directory(&app, &selection.into_path().map_err(io::Error::other)?)?;

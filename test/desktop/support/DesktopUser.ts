@@ -12,7 +12,7 @@ const FIND_CONTROL = `
         return label.startsWith(name) && !/[a-z]/.test(label.charAt(name.length));
     };
     const findControl = (name) => {
-        const control = [...document.querySelectorAll('[aria-label], [role=button]')].findLast(
+        const control = [...document.querySelectorAll('[aria-label], [role=button], [role=radio]')].findLast(
             (element) =>
                 hasName(element, name) &&
                 element.matches('[tabindex], button, input, textarea') &&

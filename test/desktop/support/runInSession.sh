@@ -7,6 +7,8 @@ trap 'rm -rf "$session_directory"' EXIT
 
 export XDG_CONFIG_HOME=$session_directory/config XDG_CACHE_HOME=$session_directory/cache
 export XDG_RUNTIME_DIR=$session_directory GDK_BACKEND=x11 NO_AT_BRIDGE=1 GTK_USE_PORTAL=0
+# Without a GPU, WebKit draws much faster with its compositor off.
+export WEBKIT_DISABLE_COMPOSITING_MODE=1
 
 xvfb-run --auto-servernum --server-args='-screen 0 1920x1080x24 -noreset' \
     dbus-run-session -- bash -c 'openbox 2>/dev/null & exec "$@"' bash "$@"
