@@ -71,6 +71,6 @@ describe('the desktop wallpaper', () => {
     it('reports an unsupported desktop environment', async () => {
         const { user } = await launchWithEnvironment({ XDG_CURRENT_DESKTOP: 'sway' });
         await user.click(SET_BUTTON);
-        await user.waitForText('Daubly can’t set the wallpaper on this desktop');
+        await user.waitForText('This desktop isn’t supported');
     });
 });

@@ -37,15 +37,18 @@ export function DesktopOffer({ tagline, restorePurchase }: DesktopOfferProps): R
     );
     return (
         <ProPage tagline={tagline} footer={footer}>
-            <Notice
-                icon={Smartphone}
-                title={translate('pro.desktop.title')}
-                message={translate('pro.desktop.message')}
-            />
+            {notice ? (
+                <Notice {...notice} />
+            ) : (
+                <Notice
+                    icon={Smartphone}
+                    title={translate('pro.desktop.title')}
+                    message={translate('pro.desktop.message')}
+                />
+            )}
             <RowGroup>
                 <SyncFolderRow directoryName={directoryName} />
             </RowGroup>
-            {notice && <Notice {...notice} />}
         </ProPage>
     );
 }

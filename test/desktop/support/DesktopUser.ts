@@ -94,8 +94,13 @@ export class DesktopUser {
     /** Enters `filePath` in the GTK file dialog whose title matches. */
     async choosePath(titlePattern: string, filePath: string) {
         await this.waitForFocusedWindow(titlePattern);
-        this.pressKeys('ctrl+l', 'ctrl+a');
-        this.typeText(filePath);
+        // The dialog's loading and its completion can alter the typed text, so it is read back through the selection.
+        await waitUntil(() => {
+            this.pressKeys('ctrl+l', 'ctrl+a');
+            this.typeText(filePath);
+            this.pressKeys('ctrl+a');
+            assert.equal(this.app.runProgram('xclip', '-out', '-selection', 'primary').replace(/\/$/, ''), filePath);
+        });
         await waitUntil(() => {
             if (this.findWindow(titlePattern) === null) return;
             this.pressKeys('Return');
