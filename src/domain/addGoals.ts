@@ -9,7 +9,7 @@ export interface NewGoal {
     target?: number | null;
 }
 
-export interface PlacedGoal extends NewGoal {
+export interface AssignedGoal extends NewGoal {
     squareId: string;
 }
 
@@ -29,14 +29,18 @@ export function getEmptySquareIds(document: CardDocument): string[] {
 }
 
 /** Assigns `goals` to the empty squares in row-major order and omits those beyond the last empty square. */
-export function placeGoals(document: CardDocument, goals: readonly NewGoal[]): PlacedGoal[] {
+export function assignGoals(document: CardDocument, goals: readonly NewGoal[]): AssignedGoal[] {
     return getEmptySquareIds(document).flatMap((squareId, index) => {
         const goal = goals[index];
         return goal ? [{ ...goal, squareId }] : [];
     });
 }
 
-export function addPlacedGoals(document: CardDocument, goals: readonly PlacedGoal[], now: Timestamp): CardDocument {
+export function applyAssignedGoals(
+    document: CardDocument,
+    goals: readonly AssignedGoal[],
+    now: Timestamp,
+): CardDocument {
     return goals.reduce(
         (current, { squareId, text, done = false, target = null }) =>
             updateSquare(current, squareId, { text, done, target }, now),
@@ -44,15 +48,19 @@ export function addPlacedGoals(document: CardDocument, goals: readonly PlacedGoa
     );
 }
 
-/** Returns whether the goal's square has had no edit, tick or count since `addPlacedGoals`. */
-export function isGoalUnchanged(document: CardDocument, goal: PlacedGoal): boolean {
+/** Returns whether the goal's square has had no edit, tick or count since `applyAssignedGoals`. */
+export function isGoalUnchanged(document: CardDocument, goal: AssignedGoal): boolean {
     const { text, note, target, isPrivate, done, count } = getSquare(document, goal.squareId);
     const hasSameContent = text === goal.text && target === (goal.target ?? null) && note === '' && !isPrivate;
     return hasSameContent && done === (goal.done ?? false) && count === 0;
 }
 
-/** Reverts `addPlacedGoals` and keeps every square that has changed since. */
-export function removePlacedGoals(document: CardDocument, goals: readonly PlacedGoal[], now: Timestamp): CardDocument {
+/** Reverts `applyAssignedGoals` and keeps every square that has changed since. */
+export function removeAssignedGoals(
+    document: CardDocument,
+    goals: readonly AssignedGoal[],
+    now: Timestamp,
+): CardDocument {
     return goals
         .filter((goal) => isGoalUnchanged(document, goal))
         .reduce((current, { squareId }) => clearSquare(current, squareId, now), document);

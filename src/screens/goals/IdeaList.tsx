@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { RowGroup } from '../../components/molecules/Panel';
 import { Section } from '../../components/molecules/Section';
-import { getGoalKey, getGoalKeys, isGoalUnchanged, type PlacedGoal } from '../../domain/addGoals';
+import { getGoalKey, getGoalKeys, isGoalUnchanged, type AssignedGoal } from '../../domain/addGoals';
 import type { Idea } from '../../domain/ideas';
 import type { CardDocument } from '../../domain/types';
 import { useAppStore, useServices } from '../../hooks/appContext';
@@ -20,13 +20,13 @@ export function IdeaList({ document, ideas, canAdd }: IdeaListProps): ReactEleme
     const cardId = document.card.id;
     const { goals } = useAppStore();
     const { haptics } = useServices();
-    const [addedGoals, setAddedGoals] = useState<PlacedGoal[]>([]);
+    const [addedGoals, setAddedGoals] = useState<AssignedGoal[]>([]);
     const removableGoals = addedGoals.filter((goal) => isGoalUnchanged(document, goal));
     const goalKeys = getGoalKeys(document);
 
     function addIdea(idea: Idea): void {
         haptics.playTick();
-        setAddedGoals([...removableGoals, ...goals.addGoals(cardId, [idea]).placedGoals]);
+        setAddedGoals([...removableGoals, ...goals.addGoals(cardId, [idea]).assignedGoals]);
     }
 
     function renderIdea(idea: Idea): ReactElement {

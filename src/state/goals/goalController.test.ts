@@ -36,7 +36,7 @@ describe('addGoals', () => {
         const store = await createStoreWith([document, buildDocument()]);
         expect(store.goals.addGoals(document.card.id, toGoals(['Run']))).toEqual({
             status: 'needsPro',
-            placedGoals: [],
+            assignedGoals: [],
         });
     });
 

@@ -1,5 +1,11 @@
 import { isAllowed } from '../../domain/access';
-import { addPlacedGoals, type NewGoal, type PlacedGoal, placeGoals, removePlacedGoals } from '../../domain/addGoals';
+import {
+    applyAssignedGoals,
+    type NewGoal,
+    type AssignedGoal,
+    assignGoals,
+    removeAssignedGoals,
+} from '../../domain/addGoals';
 import { getFirstOrder, validateCardDetails } from '../../domain/card';
 import { createNextDocument, type NextCardOptions } from '../../domain/nextPeriod';
 import { translate } from '../../i18n/translate';
@@ -7,7 +13,7 @@ import type { Unsubscribe } from '../../services/core';
 import type { ActionResult } from '../cardActions';
 import type { ControllerContext } from '../controllerContext';
 
-export type AddGoalsResult = { status: ActionResult; placedGoals: PlacedGoal[] };
+export type AddGoalsResult = { status: ActionResult; assignedGoals: AssignedGoal[] };
 
 export type NextPeriodResult = { status: 'applied'; cardId: string } | { status: Exclude<ActionResult, 'applied'> };
 
@@ -15,7 +21,7 @@ export interface GoalController {
     /** Fills the empty squares in order and never overwrites one. */
     addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult;
     /** Reverts `addGoals`, except for the squares that have changed since. */
-    removeGoals(cardId: string, placedGoals: readonly PlacedGoal[]): void;
+    removeGoals(cardId: string, assignedGoals: readonly AssignedGoal[]): void;
     /** Adds the goals and shows a toast with Undo. */
     addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult;
     /** Creates the card that follows `cardId`. When the plan allows no further card, it replaces `cardId`. */
@@ -27,24 +33,24 @@ export function createGoalController({ services, store, cardActions }: Controlle
     const { system } = services;
 
     function addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult {
-        let placedGoals: PlacedGoal[] = [];
+        let assignedGoals: AssignedGoal[] = [];
         const status = cardActions.editDocument(cardId, (document, now) => {
-            placedGoals = placeGoals(document, goals);
-            return addPlacedGoals(document, placedGoals, now);
+            assignedGoals = assignGoals(document, goals);
+            return applyAssignedGoals(document, assignedGoals, now);
         });
-        return { status, placedGoals };
+        return { status, assignedGoals };
     }
 
-    function removeGoals(cardId: string, placedGoals: readonly PlacedGoal[]): void {
-        cardActions.editDocument(cardId, (document, now) => removePlacedGoals(document, placedGoals, now));
+    function removeGoals(cardId: string, assignedGoals: readonly AssignedGoal[]): void {
+        cardActions.editDocument(cardId, (document, now) => removeAssignedGoals(document, assignedGoals, now));
     }
 
     function addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult {
-        const { status, placedGoals } = addGoals(cardId, goals);
-        if (placedGoals.length > 0) {
+        const { status, assignedGoals } = addGoals(cardId, goals);
+        if (assignedGoals.length > 0) {
             store.showToast({
-                message: translate('goals.added', { count: placedGoals.length }),
-                action: { label: translate('common.undo'), onPress: () => removeGoals(cardId, placedGoals) },
+                message: translate('goals.added', { count: assignedGoals.length }),
+                action: { label: translate('common.undo'), onPress: () => removeGoals(cardId, assignedGoals) },
             });
         }
         return status;
