@@ -6,12 +6,12 @@ export interface ListItem {
     done: boolean;
     /** The source starts with a bullet, a number or a checkbox. A tick alone does not count. */
     hasListMarker: boolean;
-    /** The source is a Markdown heading, or an unmarked line that is bold or ends with a colon. */
+    /** The source is a Markdown heading, ends with a colon, or is bold and has no list marker. */
     hasHeadingSyntax: boolean;
 }
 
 /** U+F0A7 to U+F0FC are the Symbol and Wingdings bullets that Word puts on the clipboard. */
-const BULLET = /^(?:[•◦▪▫‣⁃∙·・●○■◆◇❖➢➤►▶→\uF0A7-\uF0FC]\uFE0F?|[-–—+>](?=\s|$|[\p{L}[])|\*(?=\s|$|\p{L}[^*]*$))\s*/u;
+const BULLET = /^(?:[•⦁◦▪▫‣⁃∙·・●○■◆◇❖➢➤►▶→\uF0A7-\uF0FC]\uFE0F?|[-–—+>](?=\s|$|[\p{L}[])|\*(?=\s|$|\p{L}[^*]*$))\s*/u;
 
 const NUMBERINGS = [
     /^\d{1,3}[.)](?!\d)\s*/, // 1. and 1), but not 3.5
@@ -22,7 +22,7 @@ const NUMBERINGS = [
     /^(?:\d{1,3}[、．）](?!\d)|[①-⑳🔟]|(?:\d\uFE0F?\u20E3)+)\s*/u,
 ];
 
-const OPEN_CHECKBOX = /^(?:\[ ?\]|\( ?\)|[☐□▢◻⬜🔲❏]\uFE0F?)\s*/u;
+const OPEN_CHECKBOX = /^(?:\[[ /-]?\]|\( ?\)|[◯☐□▢◻⬜🔲❏]\uFE0F?)\s*/u;
 const TICKED_CHECKBOX = /^(?:\[ ?[x✓✔] ?\]|\(x\)|[☑☒🗹]\uFE0F?)\s*/iu;
 const LEADING_TICK = /^[✓✔✅√]\uFE0F?\s*/u;
 const TRAILING_TICK = / ?[✓✔✅☑]\uFE0F?$/u;
@@ -30,6 +30,8 @@ const TRAILING_TICK = / ?[✓✔✅☑]\uFE0F?$/u;
 const MARKDOWN_HEADING = /^#{1,6} /;
 const BOLD_TEXT = /^(?:\*\*([^*]+)\*\*|\*([^*]+)\*|__([^_]+)__)$/;
 const STRUCK_TEXT = /^~~([^~]+)~~$/;
+const INLINE_BOLD_TEXT = /\*\*([^*]+)\*\*/g;
+const MARKDOWN_LINK = /\[([^\]]+)\]\(https?:[^\s)]+\)/g;
 const DIVIDER = /^[-–—_=*:~.`⸻─ ]+$/;
 
 /** Separates one line or cell into its markers and its text. */
@@ -57,9 +59,9 @@ export function parseListItem(source: string): ListItem {
 
     const hasListMarker = hasBullet || hasNumber || hasOpenCheckbox || hasTickedCheckbox;
     return {
-        text: text.trim(),
+        text: text.replace(INLINE_BOLD_TEXT, '$1').replace(MARKDOWN_LINK, '$1').trim(),
         done: hasTickedCheckbox || hasLeadingTick || hasTickAfterMarker || hasTrailingTick || isStruck,
         hasListMarker,
-        hasHeadingSyntax: isMarkdownHeading || (!hasListMarker && (isBold || /[:：]$/.test(text))),
+        hasHeadingSyntax: isMarkdownHeading || /[:：]$/.test(text) || (isBold && !hasListMarker),
     };
 }

@@ -6,16 +6,20 @@ const INVISIBLE_CHARACTER = /(?![\t\n])[\p{Cc}\u00AD\u200B\u200E\u200F\u202A-\u2
 /** Word copies its second-level bullet as the letter `o` and a tab. */
 const WORD_LETTER_BULLET = /^[ \t]*[o§]\t/gm;
 
+/** A Markdown code fence, or the line that tells Excel the delimiter of a CSV file. */
+const FORMAT_LINE = /^(?:```\w*|sep=.) *$/gm;
+
 const MARKDOWN_TABLE_ROW = /^ *\|(.*)\| *$/gm;
 
 /** The width of the smallest card. */
 const MIN_GRID_COLUMN_COUNT = 3;
 
-/** Returns `source` with `\n` line breaks, without invisible characters, and with Markdown tables tab-separated. */
+/** Returns `source` with `\n` line breaks and tab-separated tables, without invisible characters and format lines. */
 export function normalizeListText(source: string): string {
     return source
         .replace(LINE_BREAK, '\n')
         .replace(INVISIBLE_CHARACTER, '')
+        .replace(FORMAT_LINE, '')
         .replace(WORD_LETTER_BULLET, '• ')
         .replace(MARKDOWN_TABLE_ROW, (_, cells: string) => cells.replaceAll('|', '\t'))
         .normalize('NFC');
@@ -39,6 +43,10 @@ export function splitRows(text: string, delimiter: string): string[][] {
     return rows;
 }
 
+export function countFilledCells(cells: readonly string[]): number {
+    return cells.filter((cell) => cell.trim() !== '').length;
+}
+
 /** Returns the comma or semicolon of a grid that was saved as CSV, and otherwise the tab of copied cells. */
 export function findGridDelimiter(text: string): string {
     return [';', ','].find((delimiter) => !text.includes('\t') && isGrid(splitRows(text, delimiter))) ?? '\t';
@@ -46,7 +54,7 @@ export function findGridDelimiter(text: string): string {
 
 /** True for rows of equal width in which no delimiter precedes a space, as in prose, or splits a number. */
 function isGrid(allRows: string[][]): boolean {
-    const rows = allRows.filter((cells) => cells.join('').trim() !== '');
+    const rows = allRows.filter((cells) => countFilledCells(cells) > 0);
     const columnCount = rows[0]?.length ?? 0;
     const isGridRow = (cells: string[]): boolean =>
         cells.length === columnCount && !/\t |\d\t\d{3}\b/.test(cells.join('\t'));

@@ -34,7 +34,10 @@ describe('lines', () => {
         '> ',
         'o\t',
         '\uF0B7\t',
+        '⦁\t',
         '☐ ',
+        '◯ ',
+        '- [/] ',
         '- [ ] ',
         '[] ',
         '\uFEFF- ',
@@ -76,6 +79,17 @@ describe('lines', () => {
         },
     );
 
+    it.each([
+        ['1. **Run a 10K** by June', 'Run a 10K by June'],
+        ['- Read [Dune](https://example.com/dune) twice', 'Read Dune twice'],
+    ])('removes the inline Markdown of %j', (line, expectedText) => {
+        expect(getGoalTexts(line)).toEqual([expectedText]);
+    });
+
+    it('ignores the code fence around a list', () => {
+        expect(getGoalTexts('```text\nRun\nSwim\n```')).toEqual(['Run', 'Swim']);
+    });
+
     it('removes invisible characters and non-breaking spaces', () => {
         expect(getGoalTexts('\u200E-\u00A0Run\u200B  far \uFFFC')).toEqual(['Run far']);
     });
@@ -93,6 +107,8 @@ describe('headings', () => {
     it.each([
         ['a Markdown heading', 'Big plans', '# Big plans\nRun\nSwim'],
         ['a line that ends with a colon', 'Health:', 'Run\nHealth:\nSwim'],
+        ['a bullet that ends with a colon', 'Health:', '- Health:\n  - Run\n  - Swim'],
+        ['the label of a single column', 'Task', 'Task\nRun\nSwim'],
         ['a bold line', 'Health', '**Health**\nRun\nSwim'],
         ['a plain line above a marked list', 'Big plans', 'Big plans\n- Run\n- Swim'],
         ['a section name in a marked list', 'Water', '- Run\n\nWater\n- Swim'],
@@ -161,6 +177,37 @@ describe('spreadsheet cells', () => {
             { text: FIRST, done: false, otherCells: ['Monthly'] },
             { text: 'Swim', done: true, otherCells: [] },
         ]);
+    });
+
+    it('reads a status column without a header row', () => {
+        expect(getGoals('Run\tTo do\nSwim\tCompleted\nRow\tPending')).toMatchObject([
+            { text: 'Run', done: false },
+            { text: 'Swim', done: true },
+            { text: 'Row', done: false },
+        ]);
+    });
+
+    it.each(['2027-03-14', '14 Mar 2027', '14-Mar-27', 'March 14, 2027', 'Mar 2027'])(
+        'leaves out the date %j beside a goal',
+        (date) => {
+            expect(getGoals(`Run\t${date}`)).toMatchObject([{ text: 'Run', otherCells: [date] }]);
+        },
+    );
+
+    it('keeps a goal that starts with a month and a number', () => {
+        expect(getGoalTexts('Run\tMarch 10 miles')).toEqual(['Run', 'March 10 miles']);
+    });
+
+    it('does not read a later row of a grid as a header row', () => {
+        expect(getGoalTexts('Run\tSwim\nChallenge\tRow\nSki\tBox')).toHaveLength(6);
+    });
+
+    it('reads a table with a blank row after its header row', () => {
+        expect(getGoalTexts('Goal,Done\n\nRun,yes\nSwim,no')).toEqual(['Run', 'Swim']);
+    });
+
+    it('ignores the delimiter line of an Excel file', () => {
+        expect(getGoalTexts('sep=;\nRun;Swim;Row\nSki;Box;Hike')).toHaveLength(6);
     });
 
     it('does not read a title with a comma as a header row', () => {

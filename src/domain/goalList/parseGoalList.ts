@@ -1,18 +1,19 @@
 import { normalizeLine } from '../text';
 import { type ListItem, parseListItem } from './listMarkers';
-import { findGridDelimiter, normalizeListText, splitRows } from './listRows';
+import { countFilledCells, findGridDelimiter, normalizeListText, splitRows } from './listRows';
 import {
     findTableColumns,
     isDoneStatus,
     isFreeSpace,
     isListTitle,
+    isNumberOrDate,
     isStandaloneStatus,
     type TableColumns,
 } from './listVocabulary';
 
 export const MAX_LIST_LENGTH = 20_000;
 
-/** A title and blank rows can precede the header row of a table. */
+/** A title and notes can precede the header row of a table. */
 const HEADER_SEARCH_ROW_COUNT = 8;
 const TABLE_DELIMITERS = ['\t', ',', ';'];
 
@@ -51,8 +52,10 @@ export function splitInlineList(source: string): string | null {
 /** Returns null unless a header row names the goal column. */
 function parseTable(text: string): ListEntry[] | null {
     for (const delimiter of TABLE_DELIMITERS) {
-        const rows = splitRows(text, delimiter);
-        const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(findTableColumns);
+        const rows = splitRows(text, delimiter).filter((cells) => countFilledCells(cells) > 0);
+        const candidates = rows
+            .slice(0, HEADER_SEARCH_ROW_COUNT)
+            .map((cells, index) => findTableColumns(cells, rows.slice(0, index)));
         const headerIndex = candidates.findIndex((candidate) => candidate !== null);
         const columns = candidates[headerIndex];
         if (!columns) continue;
@@ -99,7 +102,7 @@ function parseRows(cellRows: string[][]): ListEntry[] {
     });
 }
 
-/** Beside other text, a cell that holds only a marker, a status or a number is not a goal. */
+/** Beside other text, a cell that holds only a marker, a status, a number or a date is not a goal. */
 function parseRow(cells: string[]): Omit<ListRow, 'followsBlankRow'> {
     const cellItems = cells.map(parseListItem);
     const textItems = cellItems.filter(({ text }) => text !== '');
@@ -107,7 +110,7 @@ function parseRow(cells: string[]): Omit<ListRow, 'followsBlankRow'> {
         return { items: [{ ...parseListItem('BINGO'), hasHeadingSyntax: true }], otherCells: [] };
     }
 
-    const goalItems = textItems.filter(({ text }) => !isStandaloneStatus(text) && !isNumeric(text));
+    const goalItems = textItems.filter(({ text }) => !isStandaloneStatus(text) && !isNumberOrDate(text));
     const items = goalItems.length > 0 ? goalItems : textItems.filter(({ text }) => !/^(?:TRUE|FALSE)$/.test(text));
     const attributes = cellItems.filter((item) => !items.includes(item));
     const isRowDone = attributes.some(({ text, done }) => done || (isStandaloneStatus(text) && isDoneStatus(text)));
@@ -118,13 +121,8 @@ function parseRow(cells: string[]): Omit<ListRow, 'followsBlankRow'> {
             done: item.done || (isRowDone && items.length === 1),
             hasListMarker: item.hasListMarker || isRowMarked,
         })),
-        otherCells: attributes.map(({ text }) => text).filter(isNumeric),
+        otherCells: attributes.map(({ text }) => text).filter(isNumberOrDate),
     };
-}
-
-/** True for a row number, an amount or a numeric date. */
-function isNumeric(text: string): boolean {
-    return /\d/.test(text) && !/\p{L}/u.test(text);
 }
 
 function isMarkedRow(row: ListRow | undefined): boolean {
@@ -138,11 +136,11 @@ function isPlainLine(row: ListRow | undefined): boolean {
 function isTitleRow(rows: ListRow[], isMarkedList: boolean): boolean {
     const [firstRow, secondRow, ...laterRows] = rows;
     if (!secondRow || !isPlainLine(firstRow)) return false;
-    const isSetApart =
+    const isSeparatedByBlankRow =
         secondRow.followsBlankRow && laterRows.length > 1 && !laterRows.some((row) => row.followsBlankRow);
     const isAboveGrid = rows.slice(1).every((row) => row.items.length > 1 || row.items[0]?.hasHeadingSyntax);
     const isAboveMarkedList = isMarkedList && isMarkedRow(secondRow);
-    return isSetApart || isAboveGrid || isAboveMarkedList || isListTitle(firstRow?.items[0]?.text ?? '');
+    return isSeparatedByBlankRow || isAboveGrid || isAboveMarkedList || isListTitle(firstRow?.items[0]?.text ?? '');
 }
 
 /** A plain line between a blank line and the items of a marked list names a section. */
