@@ -59,6 +59,16 @@ export function pressButton(name: string | RegExp) {
     return pressByRole('button', name);
 }
 
+/** Delivers two presses before React renders again, as a busy phone does. */
+export async function pressButtonTwice(name: string) {
+    const button = screen.getByRole('button', { name });
+    act(() => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+    await advanceTime(0);
+}
+
 /** Returns the options of the last action sheet, or undefined when none was shown. */
 export function getActionSheet() {
     return showActionSheet.mock.lastCall?.[0];

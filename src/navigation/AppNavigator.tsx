@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ComponentType, type PropsWithChildren, type ReactElement, useMemo, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { translate } from '../i18n/translate';
 import { useColors } from '../theme/ThemeScope';
@@ -10,6 +11,8 @@ import type { RouteParams } from './types';
 const Stack = createNativeStackNavigator();
 
 const PRESENTATION_OPTIONS = {
+    // Only a swipe from the edge goes back: iOS 26's full-screen swipe would compete with sliders and horizontal lists.
+    push: { fullScreenGestureEnabled: false },
     // An ordinary push with another animation, so that it can open further screens and keeps the full safe area.
     modal: { animation: 'slide_from_bottom', animationDuration: 300, gestureEnabled: false },
     sheet: {
@@ -27,6 +30,7 @@ export function AppNavigator({
 }: PropsWithChildren<{ routes: RouteTable<RouteParams> }>): ReactElement {
     const { background } = useColors();
     const theme = useMemo(() => ({ ...DarkTheme, colors: { ...DarkTheme.colors, background } }), [background]);
+    const motionOptions = useReducedMotion() && ({ animation: 'fade' } as const);
     const [isReady, setReady] = useState(false);
     return (
         <NavigationContainer
@@ -35,12 +39,12 @@ export function AppNavigator({
             onReady={() => setReady(true)}
         >
             <Stack.Navigator initialRouteName='Cards' screenOptions={{ headerShown: false }}>
-                {Object.entries(routes).map(([name, { component, presentation }]) => (
+                {Object.entries(routes).map(([name, { component, presentation = 'push' }]) => (
                     <Stack.Screen
                         key={name}
                         name={name}
                         component={component as ComponentType}
-                        options={presentation && PRESENTATION_OPTIONS[presentation]}
+                        options={{ ...PRESENTATION_OPTIONS[presentation], ...motionOptions }}
                     />
                 ))}
             </Stack.Navigator>

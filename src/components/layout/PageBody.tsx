@@ -1,42 +1,42 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
-import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacing } from '../../theme/tokens';
+import { ScrollBody } from './ScrollBody';
 import { ToastHost } from './ToastHost';
 
 export interface PageBodyProps {
     children: ReactNode;
-    /** Actions pinned below the content. */
+    /** Actions pinned below the content. Without them, the content reaches the bottom edge of the screen. */
     footer?: ReactNode;
     /** False when the children scroll or fill the space themselves; they then get no padding. */
     isScrollable?: boolean;
+    /** How often the page's form has been submitted. Each submission scrolls to a `FieldError`. */
+    submitCount?: number;
 }
 
 /** The content, toast and footer of a screen or sheet. */
-export function PageBody({ children, footer, isScrollable = true }: PageBodyProps): ReactElement {
-    const insets = useSafeAreaInsets();
-    const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
+export function PageBody({ children, footer, isScrollable = true, submitCount = 0 }: PageBodyProps): ReactElement {
+    const bottomPadding = useBottomPadding();
+    const hasFooter = Boolean(footer);
+    const contentPadding = hasFooter ? spacing.sm : bottomPadding + spacing.sm;
     return (
         <>
             {isScrollable ? (
-                <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+                <ScrollBody submitCount={submitCount} paddingBottom={contentPadding} hasFooter={hasFooter}>
                     {children}
-                </ScrollView>
+                </ScrollBody>
             ) : (
                 <View style={styles.fill}>{children}</View>
             )}
-            <ToastHost />
-            <View style={[footer ? styles.footer : null, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
-                {footer}
-            </View>
+            <ToastHost paddingBottom={contentPadding} />
+            {hasFooter && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     fill: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
     footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,13 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isDarkPalette } from '../../domain/color';
-import { usePalette } from '../../theme/ThemeScope';
 import { sizes, spacing } from '../../theme/tokens';
 import { GlowBackground } from '../atoms/GlowBackground';
+import { FocusedStatusBar } from './FocusedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
@@ -34,11 +31,6 @@ export function Screen({ header, overlay, ...bodyProps }: ScreenProps): ReactEle
             {overlay}
         </View>
     );
-}
-
-function FocusedStatusBar(): ReactElement | null {
-    const palette = usePalette();
-    return useIsFocused() ? <StatusBar style={isDarkPalette(palette) ? 'light' : 'dark'} /> : null;
 }
 
 const styles = StyleSheet.create({

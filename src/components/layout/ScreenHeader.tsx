@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { translate } from '../../i18n/translate';
+import { useGoBack } from '../../navigation/useGoBack';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../atoms/AppText';
 import { CircleButton } from '../molecules/CircleButton';
@@ -21,14 +21,10 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, leading = 'back', trailing, children }: ScreenHeaderProps): ReactElement {
-    const navigation = useNavigation();
+    const goBack = useGoBack();
     return (
         <View style={styles.header}>
-            <CircleButton
-                icon={LEADING_ICONS[leading]}
-                label={translate(`common.${leading}`)}
-                onPress={navigation.goBack}
-            />
+            <CircleButton icon={LEADING_ICONS[leading]} label={translate(`common.${leading}`)} onPress={goBack} />
             {title !== undefined && (
                 <AppText role='heading' variant='subheading' isCentered numberOfLines={2} style={styles.title}>
                     {title}

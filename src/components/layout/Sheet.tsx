@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useEffect } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
@@ -8,10 +7,13 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { translate } from '../../i18n/translate';
+import { useGoBack } from '../../navigation/useGoBack';
 import { useColors } from '../../theme/ThemeScope';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../atoms/AppText';
+import { LiveText } from '../atoms/LiveText';
 import { CircleButton } from '../molecules/CircleButton';
+import { FocusedStatusBar } from './FocusedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
 
 const DRAG_THRESHOLD = 8;
@@ -28,14 +30,13 @@ interface SheetProps extends PageBodyProps {
 
 /** The content of a route with `presentation: 'sheet'`. Every way to dismiss it goes through `goBack`. */
 export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: SheetProps): ReactElement {
-    const navigation = useNavigation();
+    const dismissSheet = useGoBack();
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const offset = useSharedValue(useSafeAreaFrame().height / 2);
     const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
     useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
 
-    const dismissSheet = (): void => navigation.goBack();
     const drag = Gesture.Pan()
         .activeOffsetY(DRAG_THRESHOLD)
         .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
@@ -47,6 +48,7 @@ export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: S
 
     return (
         <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.scrim }]}>
+            <FocusedStatusBar />
             <Pressable
                 accessible={false}
                 aria-hidden
@@ -76,9 +78,9 @@ export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: S
                                         {title}
                                     </AppText>
                                     {subtitle !== undefined && (
-                                        <AppText variant='small' color='textSecondary'>
+                                        <LiveText variant='small' color='textSecondary'>
                                             {subtitle}
-                                        </AppText>
+                                        </LiveText>
                                     )}
                                 </View>
                                 <CircleButton icon={X} label={translate('common.close')} onPress={dismissSheet} />

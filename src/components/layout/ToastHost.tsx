@@ -12,12 +12,13 @@ import { AppText } from '../atoms/AppText';
 import { ScalePressable } from '../atoms/ScalePressable';
 
 const TOAST_DURATION_MS = 6000;
+const HOST_HEIGHT = 200;
 
 /** Floats the toast above whatever follows it. Each screen has a host, because iOS modals cover the root view. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ paddingBottom }: { paddingBottom: number }): ReactElement {
     const toast = useAppState((state) => state.toast);
     const isFocused = useIsFocused();
-    return <View style={styles.host}>{toast && isFocused && <ToastView toast={toast} />}</View>;
+    return <View style={[styles.host, { paddingBottom }]}>{toast && isFocused && <ToastView toast={toast} />}</View>;
 }
 
 function ToastView({ toast }: { toast: Toast }): ReactElement {
@@ -53,7 +54,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 
 const styles = StyleSheet.create({
     // The host covers the space that the toast can take, because Android delivers no touch outside a view's bounds.
-    host: { height: 140, marginTop: -140, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    host: { height: HOST_HEIGHT, marginTop: -HOST_HEIGHT, justifyContent: 'flex-end', pointerEvents: 'box-none' },
     toast: {
         flexDirection: 'row',
         alignItems: 'center',

@@ -1,8 +1,9 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type Ref, use, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { isDarkPalette } from '../../domain/color';
 import { getTextLength } from '../../domain/text';
+import { ScrollBodyContext } from '../../hooks/scrollBodyContext';
 import { useColors, usePalette } from '../../theme/ThemeScope';
 import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme/tokens';
 import { AppText } from '../atoms/AppText';
@@ -22,8 +23,21 @@ export function TextField({ label, lengthLimit, error, style, ...inputProps }: T
     const palette = usePalette();
     const [isFocused, setFocused] = useState(false);
     const focusColor = isFocused ? colors.accentText : colors.border;
+    const { revealView } = use(ScrollBodyContext);
+    const fieldRef = useRef<View>(null);
+    const [fieldHeight, setFieldHeight] = useState(0);
+
+    // Runs again when the keyboard shrinks the page, or when a new line or an error makes the field taller.
+    useEffect(() => {
+        if (isFocused) revealView(fieldRef.current);
+    }, [isFocused, revealView, fieldHeight]);
+
     return (
-        <View style={styles.field}>
+        <View
+            ref={fieldRef}
+            onLayout={({ nativeEvent }) => setFieldHeight(nativeEvent.layout.height)}
+            style={styles.field}
+        >
             <View style={styles.labelRow}>
                 <AppText aria-hidden variant='label' color='textSecondary'>
                     {label}
@@ -32,9 +46,12 @@ export function TextField({ label, lengthLimit, error, style, ...inputProps }: T
             </View>
             <TextInput
                 aria-label={label}
+                accessibilityHint={error}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
                 placeholderTextColor={colors.textSecondary}
                 cursorColor={colors.accentText}
+                // iOS takes the caret's colour from this one. Android would paint it opaque behind selected text.
+                selectionColor={Platform.select({ ios: colors.accentText })}
                 keyboardAppearance={isDarkPalette(palette) ? 'dark' : 'light'}
                 onFocus={() => setFocused(true)}
                 onBlur={() => setFocused(false)}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDocument } from '../../../test/buildDocument';
 import { TEST_TIME } from '../../../test/fakes/FakeSystem';
-import { pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, renderApp } from '../../../test/renderApp';
 import { encodeBackup } from '../../storage/backupFormat';
 
 const documents = [buildDocument({ title: 'Newer', createdAt: 2 }), buildDocument({ title: 'Older', createdAt: 1 })];
@@ -73,4 +73,15 @@ it('reports a failed export', async () => {
     await pressButton('Settings');
     await pressButton(/^Export a backup/);
     expect(screen.getByText(/^Couldn’t export the backup/)).toBeOnTheScreen();
+});
+
+it('stays on the Cards list when the sheet is closed while the file is being read', async () => {
+    const { services } = await renderApp();
+    const readText = () => new Promise<string>((resolve) => setTimeout(() => resolve(text), 1000));
+    services.backupFiles.pickedFile = { byteCount: text.length, readText };
+    await pressButton('Already use Daubly?');
+    await pressButton(/^Restore from a backup/);
+    await pressButton('Close');
+    await advanceTime(1000);
+    expect(screen.getByRole('button', { name: 'Make your first card' })).toBeOnTheScreen();
 });

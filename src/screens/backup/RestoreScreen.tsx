@@ -18,6 +18,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatDate } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import type { FileProblem } from '../../state/backup/backupController';
 import type { RestorePreview } from '../../state/backup/restoreBackup';
 import { MAX_BACKUP_MEGABYTES } from '../../storage/backupFormat';
@@ -57,6 +58,7 @@ function FileProblemPage({ problem }: { problem: FileProblem }): ReactElement {
 
 function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
     const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { backup, showToast } = useAppStore();
     const { operation } = useBackupState();
     const locale = useAppState((state) => state.locale);
@@ -74,7 +76,7 @@ function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
     if (getChangedDocuments(preview.steps).length === 0 && preview.missingPhotos.length === 0) {
         const footer = (
             <>
-                <Button label={translate('common.done')} onPress={navigation.goBack} />
+                <Button label={translate('common.done')} onPress={goBack} />
                 <ChooseFileButton variant='plain' />
             </>
         );

@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardScope } from '../../components/layout/CardScope';
@@ -39,6 +39,7 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
     const form = useCardForm(document?.card);
     const { details, errors, updateFields } = form;
     const liftGuard = useDiscardGuard(form.hasEdits);
+    const [submitCount, setSubmitCount] = useState(0);
     const titleError = errors.title && translate(`card.errors.${errors.title}`, { limit: MAX_TITLE_LENGTH });
 
     function createCard(): void {
@@ -55,6 +56,7 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
     }
 
     function submitForm(): void {
+        setSubmitCount(submitCount + 1);
         // A second tap can arrive while the screen is leaving.
         if (!navigation.isFocused() || errors.title || errors.period) return;
         if (!document) return createCard();
@@ -83,6 +85,7 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
             header={
                 <ScreenHeader leading='cancel' title={translate(document ? 'card.menu.edit' : 'card.form.newTitle')} />
             }
+            submitCount={submitCount}
             footer={<Button label={translate('common.save')} onPress={submitForm} />}
         >
             <TextField

@@ -3,8 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/atoms/AppText';
 import { FieldError } from '../../components/atoms/FieldError';
+import { LiveText } from '../../components/atoms/LiveText';
 import { CircleButton } from '../../components/molecules/CircleButton';
 import { Panel, RowGroup } from '../../components/molecules/Panel';
 import { Row } from '../../components/molecules/Row';
@@ -42,9 +42,9 @@ export function PeriodField({ form }: { form: CardForm }): ReactElement {
                         label={translate(`card.form.previous.${periodType}`)}
                         onPress={() => setPeriod(stepPeriod(periodType, startDate, -1))}
                     />
-                    <AppText aria-live='polite' variant='bodyStrong' isCentered style={styles.dates}>
+                    <LiveText variant='bodyStrong' isCentered style={styles.dates}>
                         {formatPeriod(details, locale)}
-                    </AppText>
+                    </LiveText>
                     <CircleButton
                         icon={ChevronRight}
                         variant='plain'

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Section } from '../../components/molecules/Section';
 import { hasEnded } from '../../domain/period';
@@ -16,6 +17,7 @@ const INITIAL_ROW_COUNT = 5;
 export function CardList({ onOpen }: { onOpen(cardId: string): void }): ReactElement {
     const cards = useAppState((state) => state.cards);
     const today = useAppState((state) => state.today);
+    const paddingBottom = useSafeAreaInsets().bottom;
     const { sortedCards, firstEndedCard } = useMemo(() => {
         const currentCards = cards.filter((card) => !hasEnded(card, today));
         const endedCards = cards.filter((card) => hasEnded(card, today));
@@ -28,7 +30,7 @@ export function CardList({ onOpen }: { onOpen(cardId: string): void }): ReactEle
             keyExtractor={(card) => card.id}
             initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={5}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
             ListHeaderComponent={UnreadableDataNotices}
             renderItem={({ item: card }) => {
                 const row = <CardListItem card={card} onOpen={onOpen} />;

@@ -15,7 +15,7 @@ import { useIsAllowed } from '../../hooks/usePlanAccess';
 import catalog from '../../i18n/locales/en/ideas.json';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { spacing } from '../../theme/tokens';
 import { IdeaList } from './IdeaList';
 
@@ -27,7 +27,7 @@ export function IdeasSheet({ route }: ScreenProps<'Ideas'>): ReactElement {
 
 function IdeaPicker({ document }: { document: CardDocument }): ReactElement {
     const { card } = document;
-    const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { goals } = useAppStore();
     const isEditable = useIsAllowed({ type: 'editCard', cardId: card.id });
     const [scale, setScale] = useState(getIdeaScale(card));
@@ -40,7 +40,7 @@ function IdeaPicker({ document }: { document: CardDocument }): ReactElement {
 
     function fillSquares(): void {
         goals.addGoalsWithUndo(card.id, pickIdeas(ideaGroups, document, Math.random));
-        navigation.goBack();
+        goBack();
     }
 
     const fillLabel = translate(`goals.ideas.${fillCount === emptyCount ? 'fill' : 'addSome'}`, { count: fillCount });
@@ -55,7 +55,7 @@ function IdeaPicker({ document }: { document: CardDocument }): ReactElement {
                 fillCount > 0 ? (
                     <Button icon={Sparkles} label={fillLabel} onPress={fillSquares} />
                 ) : (
-                    <Button label={translate('common.done')} onPress={navigation.goBack} />
+                    <Button label={translate('common.done')} onPress={goBack} />
                 )
             }
         >

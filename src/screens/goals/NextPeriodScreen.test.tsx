@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDocument } from '../../../test/buildDocument';
 import { createProServices } from '../../../test/fakes/createProServices';
-import { advanceTime, chooseAction, pressButton, pressByRole, renderCard } from '../../../test/renderApp';
+import {
+    advanceTime,
+    chooseAction,
+    pressButton,
+    pressButtonTwice,
+    pressByRole,
+    renderCard,
+} from '../../../test/renderApp';
 
 const buildEndedDocument = (title = 'November goals') =>
     buildDocument({ title, startDate: '2026-11-01', endDate: '2026-11-30', doneIndexes: [0, 1, 2, 4], createdAt: 1 });
@@ -63,4 +70,10 @@ it('exports a backup from the confirmation and keeps the card', async () => {
     await chooseAction('Export a backup first');
     expect(services.backupFiles.exportedFiles[0].text).toContain('November goals');
     expect(getTitles(store)).toEqual(['November goals']);
+});
+
+it('starts one card on a double tap', async () => {
+    const { store } = await openNextPeriod(buildEndedDocument(), createProServices());
+    await pressButtonTwice('Start new card');
+    expect(getTitles(store)).toEqual(['January goals', 'November goals']);
 });

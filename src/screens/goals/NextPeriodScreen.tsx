@@ -49,6 +49,8 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
     const titleError = validateCardDetails({ ...card, ...period, title }).title;
 
     function startCard(): void {
+        // A second tap can arrive while the screen is leaving.
+        if (!navigation.isFocused()) return;
         const result = goals.startNextPeriod(card.id, { title, period, carryOver });
         if (result.status !== 'applied') return showToast({ message: translate('card.readOnly.title') });
         liftDiscardGuard();

@@ -55,6 +55,8 @@ function PasteListForm({ document }: { document: CardDocument }): ReactElement {
     }
 
     function addGoals(): void {
+        // A second tap can arrive while the sheet is leaving.
+        if (!navigation.isFocused()) return;
         const newGoals = readyRows.map(({ text, entry }) => ({ text, done: entry.done }));
         if (goals.addGoalsWithUndo(cardId, newGoals) !== 'applied') return;
         liftDiscardGuard();

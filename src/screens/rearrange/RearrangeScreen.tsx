@@ -2,7 +2,7 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/atoms/AppText';
+import { LiveText } from '../../components/atoms/LiveText';
 import { GridLayout } from '../../components/grid/GridLayout';
 import { CardScope } from '../../components/layout/CardScope';
 import { Screen } from '../../components/layout/Screen';
@@ -13,7 +13,7 @@ import { useAppStore } from '../../hooks/appContext';
 import { useIsAllowed } from '../../hooks/usePlanAccess';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import { spacing } from '../../theme/tokens';
 import { ReadOnlyNotice } from '../card/ReadOnlyNotice';
@@ -28,7 +28,7 @@ export function RearrangeScreen({ route }: ScreenProps<'Rearrange'>): ReactEleme
 
 function RearrangePage({ document }: { document: CardDocument }): ReactElement {
     const cardId = document.card.id;
-    const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { squareActions } = useAppStore();
     const { contentWidth, windowHeight } = useContentLayout();
     const isEditable = useIsAllowed({ type: 'editCard', cardId });
@@ -54,7 +54,7 @@ function RearrangePage({ document }: { document: CardDocument }): ReactElement {
                 onPress={shuffleSquares}
                 style={styles.button}
             />
-            <Button label={translate('common.done')} onPress={navigation.goBack} style={styles.button} />
+            <Button label={translate('common.done')} onPress={goBack} style={styles.button} />
         </View>
     );
 
@@ -67,9 +67,9 @@ function RearrangePage({ document }: { document: CardDocument }): ReactElement {
             <View style={styles.content}>
                 {isEditable ? (
                     <>
-                        <AppText aria-live='polite' variant='small' color='textSecondary' isCentered>
+                        <LiveText variant='small' color='textSecondary' isCentered>
                             {translate(selectedIndex === null ? 'card.rearrange.hint' : 'card.rearrange.selectedHint')}
-                        </AppText>
+                        </LiveText>
                         <GridLayout
                             document={document}
                             width={Math.min(contentWidth, windowHeight - RESERVED_HEIGHT)}

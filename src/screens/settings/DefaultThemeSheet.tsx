@@ -6,10 +6,12 @@ import { ThemePicker } from '../../components/ThemePicker';
 import { useAppState, useAppStore } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { selectDefaultTheme } from '../../state/appState';
 
 export function DefaultThemeSheet(): ReactElement {
     const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { cardActions } = useAppStore();
     const theme = useAppState(selectDefaultTheme);
 
@@ -22,7 +24,7 @@ export function DefaultThemeSheet(): ReactElement {
         <Sheet
             title={translate('card.settings.defaultTheme')}
             subtitle={translate('card.settings.defaultThemeDetail')}
-            footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+            footer={<Button label={translate('common.done')} onPress={goBack} />}
         >
             <ThemePicker layout='grid' selectedThemeId={theme.id} onSelect={selectTheme} />
         </Sheet>

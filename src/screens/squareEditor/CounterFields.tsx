@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/atoms/FieldError';
 import { CircleButton } from '../../components/molecules/CircleButton';
@@ -16,6 +16,13 @@ export function CounterFields({ form: { fields, errors, updateCounter } }: { for
     const count = parseCount(fields.count) || 0;
     const error = errors.count ?? errors.target;
     const numberInputProps = { inputMode: 'numeric', selectTextOnFocus: true, style: styles.input } as const;
+
+    function stepCount(step: number): void {
+        const nextCount = String(count + step);
+        updateCounter({ count: nextCount });
+        AccessibilityInfo.announceForAccessibility(nextCount);
+    }
+
     return (
         <View style={styles.counter}>
             <View style={styles.row}>
@@ -24,7 +31,7 @@ export function CounterFields({ form: { fields, errors, updateCounter } }: { for
                         icon={Minus}
                         label={translate('card.editor.decrease')}
                         isDisabled={count <= 0}
-                        onPress={() => updateCounter({ count: String(count - 1) })}
+                        onPress={() => stepCount(-1)}
                     />
                 </View>
                 <View style={styles.field}>
@@ -41,7 +48,7 @@ export function CounterFields({ form: { fields, errors, updateCounter } }: { for
                         variant='primary'
                         label={translate('card.editor.increase')}
                         isDisabled={count >= MAX_COUNT}
-                        onPress={() => updateCounter({ count: String(count + 1) })}
+                        onPress={() => stepCount(1)}
                     />
                 </View>
                 <View style={styles.field}>

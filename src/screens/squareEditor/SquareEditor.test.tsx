@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildDocument, getSquareAt } from '../../../test/buildDocument';
 import { advanceTime, chooseAction, pressButton, pressByRole, renderCard } from '../../../test/renderApp';
@@ -27,7 +28,7 @@ const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(lab
 
 async function submitGoal(text) {
     typeText('Goal', text);
-    fireEvent(screen.getByLabelText('Goal'), 'submitEditing');
+    fireEvent(screen.getByLabelText('Goal'), 'submitEditing', { nativeEvent: { text } });
     await advanceTime(0);
 }
 
@@ -81,6 +82,20 @@ describe('the Next key', () => {
         await submitGoal('First');
         await submitGoal('Second');
         expect([0, 1, 2].map((index) => readSquare(index).text)).toEqual(['First', 'Taken', 'Second']);
+    });
+
+    it('saves an autocorrection that arrives with the key press', async () => {
+        const { readSquare } = await openEditor({ goals: [] });
+        typeText('Goal', 'Visit Lisbin');
+        fireEvent(screen.getByLabelText('Goal'), 'submitEditing', { nativeEvent: { text: 'Visit Lisbon' } });
+        await advanceTime(0);
+        expect(readSquare().text).toBe('Visit Lisbon');
+    });
+
+    it('announces the next square', async () => {
+        await openEditor({ goals: [] });
+        await submitGoal('First');
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Row 1, column 2');
     });
 
     it('skips a square that is left empty', async () => {

@@ -5,12 +5,13 @@ import { Sheet } from '../../components/layout/Sheet';
 import { Button } from '../../components/molecules/Button';
 import { TextField } from '../../components/molecules/TextField';
 import type { GridCell } from '../../domain/grid';
-import { MAX_GOAL_LENGTH, MAX_NOTE_LENGTH } from '../../domain/text';
+import type { SquareChanges } from '../../domain/square';
+import { MAX_GOAL_LENGTH, MAX_NOTE_LENGTH, normalizeLine } from '../../domain/text';
 import { useAppStore } from '../../hooks/appContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { formatCellPosition } from '../../i18n/formatCell';
 import { translate } from '../../i18n/translate';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { CounterFields } from './CounterFields';
 import { SquareOptions } from './SquareOptions';
 import { useSquareForm } from './useSquareForm';
@@ -24,39 +25,41 @@ interface SquareEditorProps {
 /** Stays mounted when it moves to another square, so that the keyboard stays open. */
 export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps): ReactElement {
     const { square } = cell;
-    const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { squareActions } = useAppStore();
     const form = useSquareForm(cell);
     const { fields, errors, updateFields } = form;
     const liftGuard = useDiscardGuard(form.hasEdits);
     const goalInput = useRef<TextInput>(null);
-    const [wasSubmitted, setSubmitted] = useState(false);
-    const goalError = wasSubmitted || errors.text !== 'goalRequired' ? errors.text : undefined;
+    const [submitCount, setSubmitCount] = useState(0);
+    const goalError = submitCount > 0 || errors.text !== 'goalRequired' ? errors.text : undefined;
 
     function closeSheet(): void {
         liftGuard();
-        // A second tap can arrive while the sheet is leaving.
-        if (navigation.isFocused()) navigation.goBack();
+        goBack();
     }
 
-    function saveSquare(): boolean {
-        setSubmitted(true);
-        return squareActions.saveSquare(square.cardId, square.id, form.changes) === 'applied';
+    function saveSquare(changes: SquareChanges): boolean {
+        setSubmitCount(submitCount + 1);
+        return squareActions.saveSquare(square.cardId, square.id, changes) === 'applied';
     }
 
-    function saveAndContinue(): void {
-        const isSkipped = cell.isEmpty && !form.hasEdits;
-        if (!isSkipped && !saveSquare()) return;
+    /** `text` can be newer than `fields.text`: the Next key applies an autocorrection and submits in one batch. */
+    function saveAndContinue(text: string): void {
+        const isTextNewer = text !== fields.text;
+        const isSkipped = cell.isEmpty && !form.hasEdits && !isTextNewer;
+        const changes = isTextNewer ? { ...form.changes, text: normalizeLine(text) } : form.changes;
+        if (!isSkipped && !saveSquare(changes)) return;
         if (!nextEmptyCell) return closeSheet();
         form.resetFields();
-        setSubmitted(false);
+        setSubmitCount(0);
         onMove(nextEmptyCell);
         goalInput.current?.focus();
     }
 
     function changeGoal(text: string): void {
         // On the desktop, Enter in a multiline field inserts a line break instead of submitting.
-        if (text.includes('\n') && text.replace('\n', '') === fields.text) saveAndContinue();
+        if (text.includes('\n') && text.replace('\n', '') === fields.text) saveAndContinue(fields.text);
         else updateFields({ text });
     }
 
@@ -69,14 +72,14 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
         <View style={styles.buttons}>
             <Button
                 label={translate('common.save')}
-                onPress={() => saveSquare() && closeSheet()}
+                onPress={() => saveSquare(form.changes) && closeSheet()}
                 style={styles.button}
             />
             {cell.isEmpty && nextEmptyCell && (
                 <Button
                     variant='secondary'
                     label={translate('card.editor.next')}
-                    onPress={saveAndContinue}
+                    onPress={() => saveAndContinue(fields.text)}
                     style={styles.button}
                 />
             )}
@@ -88,6 +91,7 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
             title={translate(cell.isEmpty ? 'card.editor.addTitle' : 'card.editor.editTitle')}
             subtitle={formatCellPosition(cell)}
             footer={footer}
+            submitCount={submitCount}
         >
             <TextField
                 ref={goalInput}
@@ -101,7 +105,7 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
                 autoFocus={cell.isEmpty}
                 enterKeyHint={nextEmptyCell ? 'next' : 'done'}
                 submitBehavior='submit'
-                onSubmitEditing={saveAndContinue}
+                onSubmitEditing={({ nativeEvent }) => saveAndContinue(nativeEvent.text)}
                 style={styles.goal}
             />
             {fields.target !== null && <CounterFields form={form} />}

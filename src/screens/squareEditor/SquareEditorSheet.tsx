@@ -1,8 +1,10 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '../../components/atoms/AppText';
 import { CardScope } from '../../components/layout/CardScope';
 import { Sheet } from '../../components/layout/Sheet';
+import { Button } from '../../components/molecules/Button';
 import { Notice } from '../../components/molecules/Notice';
 import { Section } from '../../components/molecules/Section';
 import { findNextEmptyCell, getGridCells, type GridCell } from '../../domain/grid';
@@ -11,7 +13,7 @@ import { useIsAllowed } from '../../hooks/usePlanAccess';
 import { formatCellPosition } from '../../i18n/formatCell';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
-import { ReadOnlyNotice } from '../card/ReadOnlyNotice';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { SquareEditor } from './SquareEditor';
 
 export function SquareEditorSheet({ route }: ScreenProps<'SquareEditor'>): ReactElement {
@@ -47,8 +49,11 @@ function SquareSheet({ document, initialSquareId }: { document: CardDocument; in
 }
 
 function ReadOnlySquare({ cell }: { cell: GridCell }): ReactElement {
+    const navigation = useAppNavigation();
+    // `replace`, because iOS presents a screen that is pushed over a sheet as another modal.
+    const footer = <Button label={translate('card.readOnly.action')} onPress={() => navigation.replace('Upgrade')} />;
     return (
-        <Sheet title={formatCellPosition(cell)}>
+        <Sheet title={formatCellPosition(cell)} footer={footer}>
             {(['text', 'note'] as const).map(
                 (field) =>
                     cell.square[field] !== '' && (
@@ -57,7 +62,7 @@ function ReadOnlySquare({ cell }: { cell: GridCell }): ReactElement {
                         </Section>
                     ),
             )}
-            <ReadOnlyNotice />
+            <Notice icon={Lock} title={translate('card.readOnly.title')} message={translate('card.readOnly.message')} />
         </Sheet>
     );
 }
