@@ -7,7 +7,16 @@ import type { Timestamp } from '../../src/domain/types';
 import type { Billing, PurchaseResult, RestoreResult } from '../../src/services/billing';
 import type { Unsubscribe } from '../../src/services/core';
 
-export const BILLING_MODES = ['success', 'cancel', 'pending', 'slow', 'offline', 'declined'] as const;
+export const BILLING_MODES = [
+    'success',
+    'cancel',
+    'pending',
+    'slow',
+    'offline',
+    'declined',
+    'pricesHang',
+    'purchaseHangs',
+] as const;
 export type BillingMode = (typeof BILLING_MODES)[number];
 
 export const FAKE_PLANS = [...PLANS, 'grace', 'expired'] as const;
@@ -63,6 +72,7 @@ export class FakeBilling implements Billing {
     }
 
     async getProducts(): Promise<Product[]> {
+        if (this.mode === 'pricesHang') return new Promise(() => {});
         await this.simulateNetwork();
         const trial = { unit: 'day', count: TRIAL_DAY_COUNT } as const;
         return PRODUCTS.map((product) => (this.hasTrial(product.plan) ? { ...product, trial } : product));
@@ -72,6 +82,7 @@ export class FakeBilling implements Billing {
         const plan = findPlan(productId);
         if (!plan) throw new Error(`Unknown productId=${productId}`);
         this.purchaseCount += 1;
+        if (this.mode === 'purchaseHangs') return new Promise(() => {});
         await this.simulateNetwork();
         if (this.mode === 'declined') throw new Error('The payment was refused: billingMode=declined');
         if (this.mode === 'cancel') return { status: 'cancelled' };

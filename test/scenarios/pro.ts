@@ -19,9 +19,9 @@ function createUpgradeScenario(name: string, query: string, buttonNames: string[
 
 export const proScenarios: Scenario[] = [
     createUpgradeScenario('offer', '', [], 'Start free trial'),
-    createUpgradeScenario('loading', 'billingMode=slow', [], 'Loading prices…'),
+    createUpgradeScenario('loading', 'billingMode=pricesHang', [], 'Loading prices…'),
     createUpgradeScenario('offline', 'billingMode=offline', [], 'Prices unavailable, try again.'),
-    createUpgradeScenario('purchasing', 'billingMode=slow', ['Start free trial'], 'Waiting for the store…'),
+    createUpgradeScenario('purchasing', 'billingMode=purchaseHangs', ['Start free trial'], 'Waiting for the store…'),
     createUpgradeScenario('pending', 'billingMode=pending', ['Start free trial'], 'Pro turns on by itself'),
     createUpgradeScenario('failed', 'billingMode=declined', ['Start free trial'], 'didn’t go through'),
     createUpgradeScenario('purchased', '', ['Start free trial'], 'Welcome to Daubly Pro'),
