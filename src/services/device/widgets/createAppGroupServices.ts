@@ -1,8 +1,6 @@
-import { ExtensionStorage } from '@bacons/apple-targets';
 import { Directory, File, Paths } from 'expo-file-system';
-// Unlike `File.write`, the legacy call replaces the file atomically.
-import { deleteAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 
+import type { WidgetFilesModule } from '../../../../modules/widget-files';
 import { version } from '../../../../package.json';
 import identifiers from '../../../identifiers.json';
 import { AUTOMATION_DIRECTORY_NAME, SNAPSHOT_FILE_NAME } from '../../../storage/widgetFileNames';
@@ -24,11 +22,15 @@ function getAutomationFile(fileName: string): File {
     return new File(getAutomationDirectory(), fileName);
 }
 
-export function createAppGroupServices(): { widgetHost: WidgetHost; automationFiles: AutomationFiles } {
+export function createAppGroupServices(nativeModule: WidgetFilesModule): {
+    widgetHost: WidgetHost;
+    automationFiles: AutomationFiles;
+} {
     return {
         widgetHost: {
-            writeSnapshot: async (text) => writeAsStringAsync(new File(getContainer(), SNAPSHOT_FILE_NAME).uri, text),
-            reloadWidgets: async () => ExtensionStorage.reloadWidget(),
+            writeSnapshot: async (text) =>
+                nativeModule.replaceFile(new File(getContainer(), SNAPSHOT_FILE_NAME).uri, text),
+            reloadWidgets: () => nativeModule.reloadWidgets(),
             requestWidget: null,
         },
         automationFiles: {
@@ -41,8 +43,11 @@ export function createAppGroupServices(): { widgetHost: WidgetHost; automationFi
                 const file = getAutomationFile(fileName);
                 return file.exists ? file.text() : null;
             },
-            write: async (fileName, text) => writeAsStringAsync(getAutomationFile(fileName).uri, text),
-            remove: async (fileName) => deleteAsync(getAutomationFile(fileName).uri, { idempotent: true }),
+            write: async (fileName, text) => nativeModule.replaceFile(getAutomationFile(fileName).uri, text),
+            async remove(fileName) {
+                const file = getAutomationFile(fileName);
+                if (file.exists) file.delete();
+            },
         },
     };
 }
