@@ -8,7 +8,8 @@ import { createAppStore } from './src/state/appStore';
 
 const services = createDeviceServices();
 const store = createAppStore(services);
-store.start();
+// With sync on, `start` registers the task, which must be defined by then.
 defineBackgroundSyncTask(store);
+store.start();
 
 registerRootComponent(() => createElement(App, { services, store }));
