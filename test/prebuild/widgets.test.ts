@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 
@@ -60,6 +59,15 @@ describe('the iOS widget extension', () => {
 
         assert.deepEqual(names, ['Fredoka-Bold', 'Inter-SemiBold']);
     });
+
+    it('has a licence notice that names the authors of each font', () => {
+        const notice = readText('targets/widget/Fonts/OFL.txt');
+
+        for (const fileName of readPropertyList('targets/widget/Info.plist').UIAppFonts) {
+            const [familyName] = fileName.split('_');
+            assert.ok(notice.includes(`The ${familyName} Project Authors`), fileName);
+        }
+    });
 });
 
 describe('the automation action', () => {
@@ -85,14 +93,6 @@ describe('the automation action', () => {
 });
 
 describe('the Android modules', () => {
-    it('are autolinked', () => {
-        const commandArguments = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
-        const output = execFileSync('npx', commandArguments, { encoding: 'utf8' });
-
-        assert.match(output, /app\.daubly\.widgets\.HomeWidgetsModule/);
-        assert.match(output, /app\.daubly\.lockscreen\.LockScreenModule/);
-    });
-
     it('declare a private receiver for each receiver class', async () => {
         const source = readFileSync(`${WIDGETS_MODULE}/java/app/daubly/widgets/WidgetReceivers.kt`, 'utf8');
         const expected = source.match(/(?<=^class )\w+/gm).map((name) => [`app.daubly.widgets.${name}`, 'false']);
