@@ -7,6 +7,7 @@ import { createAppStore } from '../src/state/appStore';
 import { FONT_FILES } from '../src/theme/fonts';
 import { DesktopContext, type DesktopShell } from './desktopContext';
 import { desktopRoutes } from './desktopRoutes';
+import { labelActionSheets } from './dom/labelActionSheets';
 import { DesktopInput } from './input/DesktopInput';
 import { createDesktopServices } from './services/createDesktopServices';
 import { createWallpaperService } from './services/createWallpaperService';
@@ -39,6 +40,7 @@ export async function startDesktopApp(): Promise<void> {
     store.start();
     shell.wallpaper.start();
 
+    labelActionSheets();
     registerRootComponent(() => (
         <DesktopContext value={shell}>
             <App services={services} store={store} routes={desktopRoutes}>

@@ -45,8 +45,11 @@ function addInputListeners(store: AppStore, navigation: AppNavigation, popover: 
     }
 
     function handleContextMenu(event: MouseEvent): void {
-        // Elsewhere the webview's menu would offer Reload.
-        if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) return;
+        // Text fields keep the webview's Cut, Copy and Paste. Elsewhere its menu would offer Reload.
+        if (event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement) {
+            popover.expectPopup();
+            return;
+        }
         event.preventDefault();
         const square = findSquareElement(event.target);
         if (square) editSquare(square);
@@ -57,12 +60,17 @@ function addInputListeners(store: AppStore, navigation: AppNavigation, popover: 
         if (event.ctrlKey) event.stopPropagation();
     }
 
+    function handleClick({ target }: MouseEvent): void {
+        if (target instanceof HTMLInputElement && target.type === 'date') popover.expectPopup();
+    }
+
     const focusHistory = createFocusHistory();
     const abortController = new AbortController();
     // In the capture phase, because text inputs stop the propagation of key events.
     const options = { capture: true, signal: abortController.signal };
     window.addEventListener('keydown', handleKeyDown, options);
     window.addEventListener('contextmenu', handleContextMenu, options);
+    window.addEventListener('click', handleClick, options);
     window.addEventListener('pointerdown', handlePointerDown, options);
     window.addEventListener('wheel', scrollRowWithWheel, { ...options, passive: false });
     window.addEventListener('focusin', focusHistory.record, options);

@@ -1,3 +1,5 @@
+import { ACTION_SHEET_SELECTOR } from '../dom/labelActionSheets';
+
 const FOCUSABLE_SELECTOR = 'a[href], button, input, textarea, select, [tabindex]';
 
 /** Screens below the top one stay in the DOM, marked `aria-hidden`, and a sheet leaves them displayed. */
@@ -7,7 +9,7 @@ function isReachable(element: HTMLElement): boolean {
 
 /** The action sheet is mounted beside the app's root, and handles Tab and Escape itself. */
 export function isActionSheetOpen(): boolean {
-    return document.querySelector('body > :not(#root) [aria-modal="true"]') !== null;
+    return document.querySelector(ACTION_SHEET_SELECTOR) !== null;
 }
 
 /** Moves the focus by `offset` among the controls of the top screen, and wraps around. */

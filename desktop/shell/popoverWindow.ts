@@ -11,6 +11,7 @@ export const TRAY_ID = 'daubly';
 
 /** In points. */
 const MARGIN = 6;
+const POPUP_DELAY_MS = 2000;
 
 export interface PopoverWindow {
     state: StoreApi<{ isOpen: boolean }>;
@@ -18,6 +19,8 @@ export interface PopoverWindow {
     close(): void;
     /** Keeps the popover open while a system dialog has the focus. */
     runDialog<Result>(showDialog: () => Promise<Result>): Promise<Result>;
+    /** Ignores the loss of focus that the webview's own context menu or date picker is about to cause. */
+    expectPopup(): void;
 }
 
 async function getTrayBounds(): Promise<Bounds | null> {
@@ -43,6 +46,7 @@ export async function createPopoverWindow(logError: SystemService['logError']): 
     const appWindow = getCurrentWindow();
     const state = createStore(() => ({ isOpen: false }));
     let dialogCount = 0;
+    let popupDeadline = 0;
 
     async function showWindow(): Promise<void> {
         await appWindow.setPosition(await getOpeningPosition());
@@ -70,10 +74,15 @@ export async function createPopoverWindow(logError: SystemService['logError']): 
         }
     }
 
+    function expectPopup(): void {
+        popupDeadline = performance.now() + POPUP_DELAY_MS;
+    }
+
     await Promise.all([
         listen('popover-requested', open),
         appWindow.onFocusChanged(({ payload: isFocused }) => {
-            if (!isFocused) close();
+            if (isFocused) popupDeadline = 0;
+            else if (performance.now() > popupDeadline) close();
         }),
         appWindow.onCloseRequested((event) => {
             event.preventDefault();
@@ -81,5 +90,5 @@ export async function createPopoverWindow(logError: SystemService['logError']): 
         }),
     ]);
 
-    return { state, open, close, runDialog };
+    return { state, open, close, runDialog, expectPopup };
 }

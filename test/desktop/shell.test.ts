@@ -20,7 +20,7 @@ describe('the tray', () => {
         const { app, user } = installDesktop(buildCurrentDocument());
         await app.launch('--hidden');
         await waitUntil(() => expect(getTrayTitle(app)).toBe('0/9'));
-        expect(user.findWindow()).toBeNull();
+        expect(user.findWindows()).toHaveLength(0);
         await waitUntil(() => clickTrayMenuItem(app, 'Open Daubly'));
         await user.waitForFocusedWindow();
     });
@@ -37,14 +37,14 @@ describe('the window', () => {
         const { user } = await launchDesktop(buildCurrentDocument());
         await user.waitForText('0/9');
         user.pressKeys('Escape');
-        await waitUntil(() => expect(user.findWindow()).toBeNull());
+        await waitUntil(() => expect(user.findWindows()).toHaveLength(0));
     });
 
     it('closes when it loses the focus', async () => {
         const { app, user } = await launchDesktop();
         // A click on the empty desktop.
         app.runProgram('xdotool', 'mousemove', '100', '900', 'click', '1');
-        await waitUntil(() => expect(user.findWindow()).toBeNull());
+        await waitUntil(() => expect(user.findWindows()).toHaveLength(0));
     });
 
     it('stays open while its own dialog has the focus', async () => {
@@ -52,9 +52,20 @@ describe('the window', () => {
         await user.click('Settings');
         await user.click('Sync folder');
         await user.waitForFocusedWindow('^Choose the folder');
-        expect(user.findWindow()).not.toBeNull();
+        expect(user.findWindows()).toHaveLength(1);
         user.pressKeys('Escape');
         await user.waitForFocusedWindow();
+    });
+
+    it('stays open for the context menu of a text field', async () => {
+        const { user } = await launchDesktop();
+        await user.click('Make your first card');
+        await user.click('Title', 'right');
+        // The menu is a second window with the app's name.
+        await waitUntil(() => expect(user.findWindows()).toHaveLength(2));
+        user.pressKeys('Escape');
+        await user.click('Save');
+        await user.waitForText('0/9 done');
     });
 
     it('is opened by a second launch, which exits', async () => {

@@ -44,13 +44,13 @@ const LOCATE_CONTROL = `${FIND_CONTROL}
 export class DesktopUser {
     constructor(private readonly app: DesktopApp) {}
 
-    /** Returns the id of the app's visible window whose title matches, or null. */
-    findWindow(titlePattern = POPOVER_TITLE) {
+    /** Returns the ids of the app's visible windows whose titles match, ignoring case. */
+    findWindows(titlePattern = POPOVER_TITLE) {
         const filters = ['--all', '--onlyvisible', '--pid', String(this.app.processId), '--name', titlePattern];
         try {
-            return this.app.runProgram('xdotool', 'search', ...filters).split('\n')[0];
+            return this.app.runProgram('xdotool', 'search', ...filters).split('\n');
         } catch (error) {
-            if (error.status === 1) return null;
+            if (error.status === 1) return [];
             throw error;
         }
     }
@@ -58,7 +58,7 @@ export class DesktopUser {
     waitForFocusedWindow(titlePattern = POPOVER_TITLE) {
         return waitUntil(() => {
             const windowId = this.app.runProgram('xdotool', 'getactivewindow');
-            if (windowId !== this.findWindow(titlePattern))
+            if (!this.findWindows(titlePattern).includes(windowId))
                 throw new Error(`No focused window matches ${titlePattern}`);
             return windowId;
         });
@@ -102,7 +102,7 @@ export class DesktopUser {
             assert.equal(this.app.runProgram('xclip', '-out', '-selection', 'primary').replace(/\/$/, ''), filePath);
         });
         await waitUntil(() => {
-            if (this.findWindow(titlePattern) === null) return;
+            if (this.findWindows(titlePattern).length === 0) return;
             this.pressKeys('Return');
             throw new Error(`The dialog ${titlePattern} is still open`);
         });
