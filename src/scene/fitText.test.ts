@@ -31,7 +31,20 @@ describe('fitText', () => {
     it('breaks inside a word only at the minimum size', () => {
         const { fontSize, lines } = fitText('Finish the woodworking', BOX);
         expect(fontSize).toBe(MIN_FONT_SIZE);
-        expect(lines.map((line) => line.text)).toEqual(['Finish the', 'woodwork', 'ing']);
+        expect(lines.map((line) => line.text)).toEqual(['Finish the', 'wood-', 'working']);
+    });
+
+    it.each([
+        ['sourdough', 45, ['sour-', 'dough']],
+        ['grandparents', 58, ['grand-', 'parents']],
+        ['Mediterranean', 58, ['Mediter-', 'ranean']],
+        ['meditation', 45, ['medi-', 'tation']],
+    ])('hyphenates "%s" between syllables at a width of %d', (word, width, expected) => {
+        expect(getLineTexts(word, { ...BOX, width })).toEqual(expected);
+    });
+
+    it('adds no hyphen to a broken number', () => {
+        expect(getLineTexts('123456789012345').join('')).toBe('123456789012345');
     });
 
     it('keeps an amount of money on one line', () => {
@@ -85,7 +98,7 @@ describe('fitText', () => {
         fc.assert(
             fc.property(goalArbitrary, (text) => {
                 fc.pre(!fitText(text, BOX).isTruncated);
-                expect(getLineTexts(text).join('').replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+                expect(getLineTexts(text).join('').replace(/[\s-]/g, '')).toBe(text.replace(/[\s-]/g, ''));
             }),
             { seed: 2, numRuns: 300 },
         );

@@ -1,6 +1,13 @@
 import { getCenteredBaseline } from './fonts';
 import type { Point, SceneFont, Size } from './types';
-import { splitIntoSegments, type TextSegment, truncateLine, wrapAndBreakSegments, wrapSegments } from './wrapText';
+import {
+    type BreakOptions,
+    splitIntoSegments,
+    type TextSegment,
+    truncateLine,
+    wrapAndBreakSegments,
+    wrapSegments,
+} from './wrapText';
 
 export const MIN_FONT_SIZE = 9;
 const FONT_SIZE_STEP = 0.5;
@@ -45,7 +52,7 @@ interface Block {
 const cache = new Map<string, FittedText>();
 
 /**
- * Wraps `text` at the largest font size that fits the box. Only at the minimum size does it break inside a word,
+ * Wraps `text` at the largest font size that fits the box. Only at the minimum size does it hyphenate a word,
  * and then truncate with an ellipsis. Equal arguments return the same object.
  */
 export function fitText(text: string, options: FitTextOptions): FittedText {
@@ -74,7 +81,8 @@ function computeFit(text: string, options: FitTextOptions): FittedText {
     );
     return (
         fitWholeWords(segments, blocks) ??
-        fitBrokenWords(segments, blocks, options.font) ??
+        fitBrokenWords(segments, blocks, { font: options.font, prefersSyllables: true }) ??
+        fitBrokenWords(segments, blocks, { font: options.font, prefersSyllables: false }) ??
         truncateText(segments, options)
     );
 }
@@ -87,9 +95,9 @@ function fitWholeWords(segments: TextSegment[], blocks: Block[]): FittedText | u
     return undefined;
 }
 
-function fitBrokenWords(segments: TextSegment[], blocks: Block[], font: SceneFont): FittedText | undefined {
+function fitBrokenWords(segments: TextSegment[], blocks: Block[], breakOptions: BreakOptions): FittedText | undefined {
     for (const block of blocks) {
-        const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths, font);
+        const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths, breakOptions);
         if (overflow.length === 0) return toFittedText(lines, block, false);
     }
     return undefined;
@@ -104,7 +112,8 @@ function balanceLines(segments: TextSegment[], { lineWidths }: Block): string[] 
 function truncateText(segments: TextSegment[], options: FitTextOptions): FittedText {
     const lineCount = getMaxLineCount(MIN_FONT_SIZE, TIGHT_LINE_HEIGHT, options);
     const block = createBlock(lineCount, MIN_FONT_SIZE, TIGHT_LINE_HEIGHT, options);
-    const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths.slice(0, -1), options.font);
+    const breakOptions = { font: options.font, prefersSyllables: true };
+    const { lines, overflow } = wrapAndBreakSegments(segments, block.lineWidths.slice(0, -1), breakOptions);
     const remainingText = overflow.map((segment) => segment.text).join('');
     const lastLine = truncateLine(remainingText, block.lineWidths[lineCount - 1] ?? 0, options.font);
     return toFittedText([...lines, lastLine], block, true);

@@ -43,7 +43,7 @@ describe('getGridGeometry', () => {
 
 describe('buildSquareContent', () => {
     it.each(LONG_GOALS)('shows "%s" whole on the 5x5 grid of a 393-point screen', (text) => {
-        expect(getText({ text }).replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+        expect(getText({ text }).replace(/[\s-]/g, '')).toBe(text.replace(/[\s-]/g, ''));
     });
 
     it('shows the counter under the goal', () => {

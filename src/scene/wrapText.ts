@@ -3,11 +3,10 @@ import { collectGraphemes } from 'unicode-segmenter/grapheme';
 
 import { measureGrapheme, measureText } from './fonts';
 import type { SceneFont } from './types';
+import { getLastBreak, getSyllableBreaks, needsHyphen } from './wordBreaks';
 
 const ELLIPSIS = '…';
-
-/** The fewest grapheme clusters that a broken word leaves on its last line. */
-const MIN_FRAGMENT_LENGTH = 3;
+const HYPHEN = '-';
 
 /** Text that stays on one line. Widths are in ems. */
 export interface TextSegment {
@@ -22,6 +21,12 @@ export interface WrappedText {
     lines: string[];
     /** The segments for which no line had room. */
     overflow: TextSegment[];
+}
+
+export interface BreakOptions {
+    font: SceneFont;
+    /** A break between syllables reads better; a break at the last character that fits leaves more room. */
+    prefersSyllables: boolean;
 }
 
 function createSegment(text: string, font: SceneFont): TextSegment {
@@ -48,13 +53,25 @@ function countFittingGraphemes(graphemes: string[], maxWidth: number, font: Scen
     return overflowIndex === -1 ? graphemes.length : overflowIndex;
 }
 
-/** Splits a segment that is wider than `maxWidth` ems into a part that fits and the rest. */
-function breakSegment({ text }: TextSegment, maxWidth: number, font: SceneFont): [TextSegment, TextSegment] {
+/** Returns how many of a word's `graphemes` stay on a line of `maxWidth` ems, with room for a hyphen if they need one. */
+function findBreakIndex(graphemes: string[], maxWidth: number, { font, prefersSyllables }: BreakOptions): number {
+    const countFitting = (width: number): number =>
+        Math.min(countFittingGraphemes(graphemes, width, font), getLastBreak(graphemes));
+    const fittingCount = countFitting(maxWidth);
+    const hyphenatedCount = countFitting(maxWidth - measureGrapheme(HYPHEN, font));
+    const syllableBreak = (prefersSyllables ? getSyllableBreaks(graphemes) : []).find(
+        (index) => index <= hyphenatedCount && measureText(graphemes.slice(index).join(''), font) <= maxWidth,
+    );
+    return syllableBreak ?? (needsHyphen(graphemes, fittingCount) ? hyphenatedCount : fittingCount);
+}
+
+/** Splits a segment that is wider than `maxWidth` ems into a line that fits and the rest. */
+function breakSegment({ text }: TextSegment, maxWidth: number, options: BreakOptions): [string, TextSegment] {
     const graphemes = collectGraphemes(text.trimEnd());
-    const fittingCount = countFittingGraphemes(graphemes, maxWidth, font);
-    const headCount = Math.min(fittingCount, Math.max(MIN_FRAGMENT_LENGTH, graphemes.length - MIN_FRAGMENT_LENGTH));
-    const head = graphemes.slice(0, headCount).join('');
-    return [createSegment(head, font), createSegment(text.slice(head.length), font)];
+    const breakIndex = findBreakIndex(graphemes, maxWidth, options);
+    const head = graphemes.slice(0, breakIndex).join('');
+    const line = needsHyphen(graphemes, breakIndex) ? head + HYPHEN : head;
+    return [line, createSegment(text.slice(head.length), options.font)];
 }
 
 /** Removes the segments that fit from the front of `remaining`, and returns their text. */
@@ -76,14 +93,18 @@ export function wrapSegments(segments: TextSegment[], lineWidths: number[]): Wra
 }
 
 /** Wraps as `wrapSegments` does, but breaks a segment that is wider than a whole line. */
-export function wrapAndBreakSegments(segments: TextSegment[], lineWidths: number[], font: SceneFont): WrappedText {
+export function wrapAndBreakSegments(
+    segments: TextSegment[],
+    lineWidths: number[],
+    options: BreakOptions,
+): WrappedText {
     const remaining = [...segments];
     const lines = lineWidths.map((lineWidth) => {
         const [first] = remaining;
         if (!first || first.width <= lineWidth) return fillLine(remaining, lineWidth);
-        const [head, tail] = breakSegment(first, lineWidth, font);
+        const [line, tail] = breakSegment(first, lineWidth, options);
         remaining[0] = tail;
-        return head.text;
+        return line;
     });
     return { lines, overflow: remaining };
 }

@@ -27,6 +27,7 @@ async function buyPro() {
     await advanceTime(1000);
 }
 
+const getSlider = () => screen.getByTestId('opacity-slider', { includeHiddenElements: true });
 const getSavedScene = (services) => services.rasterizer.captures.at(-1).scene;
 const hasSquaresOf = (scene, themeId) =>
     scene.shapes.some((shape) => shape.fill?.color === getTheme(themeId).palette.square);
@@ -157,22 +158,41 @@ describe('background photo', () => {
 
     it('follows the slider without writing the card at each step', async () => {
         const { getCard } = await openWallpaperWithPhoto();
-        fireEvent(screen.getByLabelText('Photo opacity'), 'valueChange', 25);
-        expect(screen.getByText('25%')).toBeOnTheScreen();
+        fireEvent(getSlider(), 'valueChange', 25);
+        expect(screen.getByLabelText('Photo opacity')).toHaveAccessibilityValue({ now: 25 });
         expect(getCard().photoOpacity).toBe(60);
     });
 
     it('stores the opacity when the drag ends', async () => {
         const { getCard } = await openWallpaperWithPhoto();
-        fireEvent(screen.getByLabelText('Photo opacity'), 'slidingComplete', 25);
+        fireEvent(getSlider(), 'slidingComplete', 25);
         expect(getCard().photoOpacity).toBe(25);
     });
 
-    it('stores an opacity that a screen reader sets without a drag', async () => {
+    it('stores the opacity when a drag reports no end', async () => {
         const { getCard } = await openWallpaperWithPhoto();
-        fireEvent(screen.getByLabelText('Photo opacity'), 'valueChange', 70);
+        fireEvent(getSlider(), 'valueChange', 70);
         await advanceTime(1000);
         expect(getCard().photoOpacity).toBe(70);
+    });
+
+    it.each([
+        ['increment', 70],
+        ['decrement', 50],
+    ])("follows a screen reader's %s action", async (actionName, expected) => {
+        const { getCard } = await openWallpaperWithPhoto();
+        const slider = screen.getByRole('adjustable', { name: 'Photo opacity' });
+        fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } });
+        expect(getCard().photoOpacity).toBe(expected);
+    });
+
+    it('opens no picker over a screen that the user went to straight after the purchase', async () => {
+        const { getCard } = await openWallpaper();
+        await pressButton(/^Background photo/);
+        await pressButton('Start free trial');
+        await pressButton('Set up automatic updates');
+        await advanceTime(1000);
+        expect(getCard().photoUri).toBeNull();
     });
 
     it('shows a message when the picked file cannot be opened', async () => {

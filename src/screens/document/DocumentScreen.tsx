@@ -46,15 +46,17 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
     const { icon, sectionKeys } = DOCUMENTS[documentId];
     return (
         <Screen header={<ScreenHeader title={translate(`pro.${documentId}.title`)} />}>
-            <RowGroup>
-                <Row
-                    icon={icon}
-                    title={translate(`pro.${documentId}.summary.title`)}
-                    subtitle={translate(`pro.${documentId}.summary.message`)}
-                />
-            </RowGroup>
-            {/* A focusable region can be scrolled with the keyboard. */}
-            <View tabIndex={0} style={styles.sections}>
+            {/* A focusable element lets the keyboard scroll the page. TalkBack reads it as one block, so it is short. */}
+            <View tabIndex={0}>
+                <RowGroup>
+                    <Row
+                        icon={icon}
+                        title={translate(`pro.${documentId}.summary.title`)}
+                        subtitle={translate(`pro.${documentId}.summary.message`)}
+                    />
+                </RowGroup>
+            </View>
+            <View style={styles.sections}>
                 {sectionKeys.map((sectionKey) => (
                     <View key={sectionKey} style={styles.section}>
                         <AppText role='heading' variant='subheading'>

@@ -1,9 +1,7 @@
-import Slider from '@react-native-community/slider';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { AppText } from '../../components/atoms/AppText';
 import { ProBadge } from '../../components/atoms/ProBadge';
 import { Row } from '../../components/molecules/Row';
 import type { Card } from '../../domain/types';
@@ -13,7 +11,7 @@ import { useIsAllowed } from '../../hooks/usePlanAccess';
 import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import { useColors } from '../../theme/ThemeScope';
-import { sizes, spacing } from '../../theme/tokens';
+import { OpacitySlider } from './OpacitySlider';
 import type { PhotoOpacity } from './usePhotoOpacity';
 
 interface PhotoRowsProps {
@@ -66,44 +64,3 @@ export function PhotoRows({ card, opacity }: PhotoRowsProps): ReactElement {
         </>
     );
 }
-
-function OpacitySlider({ value, setValue, saveValue }: PhotoOpacity): ReactElement {
-    const colors = useColors();
-    return (
-        <View style={styles.sliderRow}>
-            <AppText variant='smallStrong'>{translate('images.photo.blend')}</AppText>
-            <Slider
-                aria-label={translate('images.photo.opacity')}
-                aria-valuemin={0}
-                aria-valuemax={100}
-                aria-valuenow={value}
-                minimumValue={0}
-                maximumValue={100}
-                step={1}
-                tapToSeek
-                value={value}
-                onValueChange={setValue}
-                onSlidingComplete={saveValue}
-                minimumTrackTintColor={colors.accentText}
-                maximumTrackTintColor={colors.track}
-                thumbTintColor={colors.accentText}
-                style={styles.slider}
-            />
-            <AppText variant='smallStrong' color='textSecondary' style={styles.percentage}>
-                {translate('images.photo.percent', { value })}
-            </AppText>
-        </View>
-    );
-}
-
-const styles = StyleSheet.create({
-    sliderRow: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        paddingHorizontal: 14,
-        paddingBottom: spacing.xs,
-    },
-    slider: { flex: 1, height: sizes.touchTarget },
-    percentage: { minWidth: 40, textAlign: 'right', fontVariant: ['tabular-nums'] },
-});

@@ -50,7 +50,7 @@ function WallpaperPage({ document }: { document: CardDocument }): ReactElement {
                 <ThemePicker layout='row' selectedThemeId={theme.id} onSelect={selectTheme} />
                 <RowGroup>
                     <PhotoRows card={card} opacity={scene.photo && !photo.isUnavailable ? opacity : null} />
-                    <WallpaperUpdateRows document={document} />
+                    <WallpaperUpdateRows cardId={card.id} needsPro={isPreview} />
                 </RowGroup>
             </Screen>
         </ThemeScope>

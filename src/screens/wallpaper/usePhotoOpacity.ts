@@ -24,7 +24,7 @@ export function usePhotoOpacity({ id, photoOpacity }: Card): PhotoOpacity {
         [cardActions, id],
     );
 
-    // A screen reader changes the value without ending a drag.
+    // The desktop's slider reports no end of a drag.
     useEffect(() => {
         if (draft === null) return undefined;
         const timeoutId = setTimeout(() => saveValue(draft), SAVE_DELAY_MS);

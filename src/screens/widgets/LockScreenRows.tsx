@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { Row } from '../../components/molecules/Row';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { useAppState, useAppStore } from '../../hooks/appContext';
+import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import type { LockScreenController } from '../../state/widgets/lockScreenController';
 import { useColors } from '../../theme/ThemeScope';
@@ -14,9 +15,11 @@ import { useColors } from '../../theme/ThemeScope';
 interface LockScreenRowsProps {
     lockScreen: LockScreenController;
     cardId: string;
+    /** A theme that the plan does not allow is on display, so setting the wallpaper leads to Upgrade first. */
+    needsPro?: boolean;
 }
 
-export function LockScreenRows({ lockScreen, cardId }: LockScreenRowsProps): ReactElement {
+export function LockScreenRows({ lockScreen, cardId, needsPro }: LockScreenRowsProps): ReactElement {
     const colors = useColors();
     const { showToast } = useAppStore();
     const followedId = useStore(lockScreen.state, ({ subscription }) => subscription?.cardId);
@@ -24,6 +27,10 @@ export function LockScreenRows({ lockScreen, cardId }: LockScreenRowsProps): Rea
     const [request, setRequest] = useState<{ keepsUpdated: boolean } | null>(null);
     const [failure, setFailure] = useState<string>();
     const isFollowed = followedId === cardId;
+    const setOnce = (): void => void setWallpaper(isFollowed);
+    const startUpdates = (): void => void setWallpaper(true);
+    const upgradeThenSet = useUpgradeContinuation(setOnce);
+    const upgradeThenStartUpdates = useUpgradeContinuation(startUpdates);
 
     async function setWallpaper(keepsUpdated: boolean): Promise<void> {
         setRequest({ keepsUpdated });
@@ -35,6 +42,12 @@ export function LockScreenRows({ lockScreen, cardId }: LockScreenRowsProps): Rea
         });
     }
 
+    function changeUpdates(isOn: boolean): void {
+        if (!isOn) lockScreen.stopUpdates();
+        else if (needsPro) upgradeThenStartUpdates();
+        else startUpdates();
+    }
+
     return (
         <>
             <Row
@@ -43,7 +56,7 @@ export function LockScreenRows({ lockScreen, cardId }: LockScreenRowsProps): Rea
                 subtitle={failure}
                 accessory={request && <ActivityIndicator aria-hidden color={colors.accentText} />}
                 isDisabled={request !== null}
-                onPress={() => void setWallpaper(isFollowed)}
+                onPress={needsPro ? upgradeThenSet : setOnce}
             />
             <SwitchRow
                 icon={RefreshCw}
@@ -55,7 +68,7 @@ export function LockScreenRows({ lockScreen, cardId }: LockScreenRowsProps): Rea
                 }
                 value={request?.keepsUpdated ?? isFollowed}
                 isDisabled={request !== null}
-                onChange={(isOn) => (isOn ? void setWallpaper(true) : lockScreen.stopUpdates())}
+                onChange={changeUpdates}
             />
         </>
     );

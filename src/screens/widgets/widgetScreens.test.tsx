@@ -3,8 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { buildDocument } from '../../../test/buildDocument';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeAndroidWidgetServices } from '../../../test/fakes/createFakeWidgetServices';
-import { advanceTime, pressButton, pressByRole, renderApp } from '../../../test/renderApp';
+import { advanceTime, pressButton, pressByRole, renderApp, renderCard } from '../../../test/renderApp';
 import { markSquare } from '../../../test/widgetStore';
+import { getTheme } from '../../domain/themes';
 import { UPDATE_DELAY_MS } from '../../state/widgets/lockScreenController';
 
 function createAndroidServices() {
@@ -182,6 +183,23 @@ describe('the Android Lock Screen controls', () => {
 
         expect(services.lockScreen.imageUris).toHaveLength(2);
         expect(JSON.stringify(services.rasterizer.captures[1].scene)).toContain('1/9');
+    });
+
+    it.each([
+        ['button', 'Set as Lock Screen'],
+        ['switch', /^Keep it updated/],
+    ])('set a previewed Pro theme after a purchase that the %s led to', async (role, name) => {
+        const { services } = await renderCard(buildDocument(), createAndroidServices());
+        await pressButton('Wallpaper');
+        await pressByRole('radio', 'Dusk, Pro');
+        await pressByRole(role, name);
+
+        await pressButton('Start free trial');
+        await advanceTime(1000);
+        await advanceTime(0);
+
+        expect(services.lockScreen.imageUris).toHaveLength(1);
+        expect(JSON.stringify(services.rasterizer.captures[0].scene)).toContain(getTheme('dusk').palette.square);
     });
 
     it('explain a policy that forbids the change', async () => {
