@@ -1,5 +1,6 @@
 import { getGridCells, getSquare } from './grid';
-import { clearSquare, updateSquare } from './square';
+import { hasErrors } from './record';
+import { clearSquare, EMPTY_CONTENT, updateSquare, validateSquare } from './square';
 import { normalizeLine } from './text';
 import type { CardDocument, Timestamp } from './types';
 
@@ -16,6 +17,10 @@ export interface AssignedGoal extends NewGoal {
 /** Returns a key under which goals that differ only in case or spacing are equal. */
 export function getGoalKey(text: string): string {
     return normalizeLine(text).toLowerCase();
+}
+
+export function isValidGoal({ text, target = null }: NewGoal): boolean {
+    return !hasErrors(validateSquare({ ...EMPTY_CONTENT, text, target, count: 0 }));
 }
 
 export function getGoalKeys(document: CardDocument): Set<string> {

@@ -97,7 +97,7 @@ export function compareCardOrder(first: Card, second: Card): number {
     return first.order - second.order || second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
 }
 
-/** Returns the last created card that has not ended, or the last created card when all have ended. */
+/** Returns the last created card that has not ended, or the last created of all. The earlier in `cards` wins a tie. */
 export function findMostRecentCard(cards: readonly Card[], today: CalendarDate): Card | undefined {
     const currentCards = cards.filter((card) => !hasEnded(card, today));
     const candidates = currentCards.length > 0 ? currentCards : cards;

@@ -1,6 +1,6 @@
 import { getHiddenGoals } from './grid';
 import { getSquareContent, getSquareProgress } from './square';
-import { createPurgedDocument, isPurged } from './tombstone';
+import { createPurgedDocument, isLive, isPurged } from './tombstone';
 import { type Card, type CardDocument, GRID_SIZES, type Square } from './types';
 
 /** The values of a record, most significant first. Of two versions of a record, the greater key wins. */
@@ -65,7 +65,7 @@ export function mergeDocuments(local: CardDocument, incoming: CardDocument): Car
 /** Grows the grid, or turns the free centre off, until it shows every goal. Returns `document` itself if it does. */
 export function revealHiddenGoals(document: CardDocument): CardDocument {
     const { card } = document;
-    if (card.deletedAt !== null || getHiddenGoals(document, card).length === 0) return document;
+    if (!isLive(document) || getHiddenGoals(document, card).length === 0) return document;
     const shape = GRID_SIZES.filter((size) => size >= card.size)
         .map((size) => ({ size, freeCentre: false }))
         .find((candidate) => getHiddenGoals(document, candidate).length === 0);

@@ -11,7 +11,8 @@ const createLookup =
     (...documents) =>
     (cardId) =>
         documents.find(({ card }) => card.id === cardId);
-const listStates = (documents) => documents.map(({ card }) => [card.id, card.deletedAt === null ? 'live' : 'deleted']);
+const listStates = (documents) =>
+    Object.fromEntries(documents.map(({ card }) => [card.id, card.deletedAt === null ? 'live' : 'deleted']));
 
 const backup = buildDocument();
 const tombstone = markDeleted(backup, DELETION_TIME);
@@ -51,10 +52,7 @@ describe('restoreDocument', () => {
 });
 
 describe('mergeIncomingDocuments', () => {
-    const revivedAndDeleted = [
-        [revived.card.id, 'live'],
-        [backup.card.id, 'deleted'],
-    ];
+    const revivedAndDeleted = { [revived.card.id]: 'live', [backup.card.id]: 'deleted' };
 
     it('returns nothing when the incoming documents are already merged', () => {
         expect(mergeIncomingDocuments([backup], createLookup(backup))).toEqual([]);
@@ -77,7 +75,7 @@ describe('mergeIncomingDocuments', () => {
     it('deletes a restored card that a device with a slow clock deleted afterwards', () => {
         const changedDocuments = mergeIncomingDocuments([markDeleted(restored, TEST_TIME)], createLookup(restored));
 
-        expect(listStates(changedDocuments)).toEqual([[backup.card.id, 'deleted']]);
+        expect(listStates(changedDocuments)).toEqual({ [backup.card.id]: 'deleted' });
     });
 
     it('does not revive a card again after its revived copy is deleted', () => {

@@ -1,4 +1,5 @@
 import { mergeDocuments, revealHiddenGoals } from './merge';
+import { isLive } from './tombstone';
 import type { CardDocument, Timestamp } from './types';
 
 /** Returns the stored document with `cardId`, deleted or not. */
@@ -21,7 +22,7 @@ export function reviveDocument({ card, squares }: CardDocument): CardDocument {
  */
 export function restoreDocument(backup: CardDocument, getDocument: DocumentLookup, now: Timestamp): CardDocument {
     const local = getDocument(backup.card.id);
-    if (local && local.card.deletedAt !== null) return restoreDocument(reviveDocument(backup), getDocument, now);
+    if (local && !isLive(local)) return restoreDocument(reviveDocument(backup), getDocument, now);
     const merged = revealHiddenGoals(local ? mergeDocuments(local, backup) : backup);
     if (merged === local) return local;
     return { ...merged, card: { ...merged.card, restoredAt: Math.max(now, merged.card.restoredAt ?? 0) } };
@@ -29,7 +30,7 @@ export function restoreDocument(backup: CardDocument, getDocument: DocumentLooku
 
 /**
  * Merges documents from other devices into the stored ones and returns those that changed. A card that was restored
- * after its deletion is revived; live cards precede tombstones, so a crash between two saves cannot lose it.
+ * after its deletion is revived.
  */
 export function mergeIncomingDocuments(
     incomingDocuments: readonly CardDocument[],
@@ -47,9 +48,7 @@ export function mergeIncomingDocuments(
     }
 
     incomingDocuments.forEach(mergeIncomingDocument);
-    const documents = [...changedDocuments.values()];
-    const liveDocuments = documents.filter(({ card }) => card.deletedAt === null).map(revealHiddenGoals);
-    return [...liveDocuments, ...documents.filter(({ card }) => card.deletedAt !== null)];
+    return [...changedDocuments.values()].map(revealHiddenGoals);
 }
 
 function isRestoredAfter({ card }: CardDocument, { card: tombstone }: CardDocument): boolean {

@@ -1,4 +1,4 @@
-import { findMostRecentCard } from './card';
+import { compareCardOrder, findMostRecentCard } from './card';
 import { type DocumentLookup, restoreDocument } from './mergeIncoming';
 import type { CalendarDate, Card, CardDocument, Timestamp } from './types';
 
@@ -41,7 +41,9 @@ export function findOnlyEditableCard(
 ): Card | null {
     const cards = [...currentCards, ...steps.map(({ document }) => document.card)];
     const cardsById = new Map(cards.map((card) => [card.id, card]));
-    return cardsById.size > 1 ? (findMostRecentCard([...cardsById.values()], today) ?? null) : null;
+    return cardsById.size > 1
+        ? (findMostRecentCard([...cardsById.values()].sort(compareCardOrder), today) ?? null)
+        : null;
 }
 
 function getChange(backup: CardDocument, stored: CardDocument | undefined, result: CardDocument): RestoreChange {

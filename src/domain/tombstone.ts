@@ -7,9 +7,16 @@ import type { CardDocument, Timestamp } from './types';
 export const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 const PURGED_DATE = '1970-01-01';
 
+type LiveDocument = CardDocument & { card: { deletedAt: null } };
+
 /** `deletedAt` is never before `restoredAt`, so a slow clock cannot make a deletion look older than a restore. */
 export function markDeleted(document: CardDocument, now: Timestamp): CardDocument {
     return updateCard(document, { deletedAt: Math.max(now, document.card.restoredAt ?? 0) }, now);
+}
+
+/** Returns whether the card exists and is not deleted. */
+export function isLive(document: CardDocument | undefined): document is LiveDocument {
+    return document?.card.deletedAt === null;
 }
 
 export function isPurged(document: CardDocument): boolean {

@@ -12,6 +12,8 @@ function editJson(edit) {
     return JSON.stringify(value);
 }
 
+const editCard = (fields) => editJson(({ documents }) => Object.assign(documents[0].card, fields));
+
 it('opens a backup of version 1', () => {
     expect(backup.documents[0].card.title).toBe('Café year');
     expect([...backup.photos[0].bytes]).toEqual([255, 216, 255, 217]);
@@ -39,6 +41,8 @@ it.each([
     ['format version 99', editJson((value) => Object.assign(value, { version: 99, documents: 0 })), 'newerVersion'],
     ['a truncated backup', text.slice(0, 500), 'damaged'],
     ['a missing square', editJson(({ documents }) => documents[0].squares.pop()), 'damaged'],
+    ['a card whose next edit would overflow its timestamp', editCard({ updatedAt: 253_402_300_799_999 }), 'damaged'],
+    ['a card that leaves no `order` for a new card', editCard({ order: Number.MIN_SAFE_INTEGER }), 'damaged'],
     ['a repeated card', editJson(({ documents }) => documents.push(documents[0])), 'damaged'],
     ['a photo that is not base64', editJson(({ photos }) => (photos[0].base64 = 'a b!')), 'damaged'],
     ['a photo name with a path', editJson(({ photos }) => (photos[0].fileName = '../photo.jpg')), 'damaged'],

@@ -2,7 +2,8 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import * as v from 'valibot';
 
 import type { CardDocument, Timestamp } from '../domain/types';
-import { cardDocumentSchema, photoFileNameSchema, timestampSchema } from './schemas';
+import { importedDocumentSchema } from './importedDocumentSchema';
+import { photoFileNameSchema, timestampSchema } from './schemas';
 import { createVersionedFormat, type DecodeFailure } from './versionedFormat';
 
 export const MAX_BACKUP_MEGABYTES = 100;
@@ -37,7 +38,7 @@ const backupSchema = v.object({
     format: v.literal(FORMAT_NAME),
     createdAt: timestampSchema,
     documents: v.pipe(
-        v.array(cardDocumentSchema),
+        v.array(importedDocumentSchema),
         v.everyItem(({ card }) => card.deletedAt === null),
         v.check((documents) => new Set(documents.map(({ card }) => card.id)).size === documents.length),
     ),

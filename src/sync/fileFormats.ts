@@ -1,28 +1,17 @@
-import * as v from 'valibot';
-
 import type { Entitlement } from '../domain/entitlement';
 import type { CardDocument } from '../domain/types';
 import type { CloudDirectory, CloudFile } from '../services/sync';
 import { entitlementSchema } from '../storage/entitlementFormat';
-import { cardDocumentSchema } from '../storage/schemas';
+import { importedDocumentSchema } from '../storage/importedDocumentSchema';
 import { createVersionedFormat, type DecodeResult, type VersionedFormat } from '../storage/versionedFormat';
 import { MAX_CARD_FILE_BYTES, MAX_ENTITLEMENT_FILE_BYTES } from './limits';
-
-const MAX_SYNCED_TIMESTAMP = Date.UTC(9000, 0);
-const MAX_SYNCED_ORDER = 2 ** 31;
 
 export interface FileFormat<Value> extends VersionedFormat<Value> {
     maxByteCount: number;
 }
 
-/** Edits increment timestamps and new cards decrement `order`; a value at the storage limit would overflow it. */
-function isEditable({ card, squares }: CardDocument): boolean {
-    const timestamps = [card.updatedAt, ...squares.flatMap((square) => [square.updatedAt, square.progressUpdatedAt])];
-    return Math.max(...timestamps) <= MAX_SYNCED_TIMESTAMP && Math.abs(card.order) <= MAX_SYNCED_ORDER;
-}
-
 export const cardFileFormat: FileFormat<CardDocument> = {
-    ...createVersionedFormat(1, v.pipe(cardDocumentSchema, v.check(isEditable))),
+    ...createVersionedFormat(1, importedDocumentSchema),
     maxByteCount: MAX_CARD_FILE_BYTES,
 };
 

@@ -1,5 +1,6 @@
 import { getCardRecordKey, getContentRecordKey, getProgressRecordKey } from '../domain/merge';
-import { isPurged } from '../domain/tombstone';
+import { sumTimestamps } from '../domain/record';
+import { isLive, isPurged } from '../domain/tombstone';
 import type { CardDocument } from '../domain/types';
 
 const PURGED_PREFIX = 'purged-';
@@ -20,19 +21,23 @@ export function isPurgedRevision(revision: string): boolean {
     return revision.startsWith(PURGED_PREFIX);
 }
 
-/** The sum of the timestamps rises with every edit. The hash tells apart concurrent edits with equal sums. */
+/** Returns true only if `document` cannot be the result of a merge with `revision`. */
+export function isOlderThanRevision(document: CardDocument, revision: string): boolean {
+    return isLive(document) && (isPurgedRevision(revision) || sumTimestamps(document) < Number.parseInt(revision, 10));
+}
+
+/** Returns `<sum of timestamps>-<hash>`. The hash tells apart concurrent edits with equal sums. */
 function computeRevision(document: CardDocument): string {
     const { card } = document;
     if (isPurged(document)) return `${PURGED_PREFIX}${card.deletedAt}`;
     const squares = [...document.squares].sort((first, second) => (first.id < second.id ? -1 : 1));
-    const timestampSum = squares.reduce((sum, square) => sum + square.updatedAt + square.progressUpdatedAt, 0);
     const recordKeys = [
         getCardRecordKey(card),
         squares.map(getContentRecordKey),
         squares.map(getProgressRecordKey),
         card.restoredAt,
     ];
-    return `${timestampSum + card.updatedAt}-${hashText(JSON.stringify(recordKeys))}`;
+    return `${sumTimestamps(document)}-${hashText(JSON.stringify(recordKeys))}`;
 }
 
 /** 32-bit FNV-1a over UTF-16 code units. */

@@ -1,7 +1,7 @@
 import type { DocumentLookup } from '../domain/mergeIncoming';
 import type { CardDocument } from '../domain/types';
 import type { DecodeFailure } from '../storage/versionedFormat';
-import { getRevision, isPurgedRevision } from './revision';
+import { getRevision, isOlderThanRevision, isPurgedRevision } from './revision';
 
 /** What one version of a card file held when this device last read or wrote it. */
 export interface CursorEntry {
@@ -35,9 +35,16 @@ export function selectQueuedDocuments(documents: readonly CardDocument[], cursor
     );
 }
 
-/** Drops the entries of cards that this device no longer has, so that the next pull recovers them. */
-export function rewindMissingCards(cursor: SyncCursor, getDocument: DocumentLookup): SyncCursor {
-    return new Map([...cursor].filter(([, { status, cardId }]) => status !== 'ok' || getDocument(cardId)));
+/**
+ * Omits the entries whose content this device does not have, because its stored card is unreadable or has reverted.
+ * The next pull then reads those files before a push can overwrite them.
+ */
+export function omitUnmergedEntries(cursor: SyncCursor, getDocument: DocumentLookup): SyncCursor {
+    function isMerged({ cardId, revision }: CursorEntry): boolean {
+        const document = getDocument(cardId);
+        return document !== undefined && !isOlderThanRevision(document, revision);
+    }
+    return new Map([...cursor].filter(([, entry]) => entry.status !== 'ok' || isMerged(entry)));
 }
 
 export function countDamagedFiles(cursor: SyncCursor): number {

@@ -6,6 +6,7 @@ import { buildDocument, getSquareAt } from '../../../test/buildDocument';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createTestId, TEST_TIME } from '../../../test/fakes/FakeSystem';
 import { getGridCells } from '../../domain/grid';
+import { findOnlyEditableCard } from '../../domain/restorePlan';
 import { updateSquare } from '../../domain/square';
 import { normalizeLine } from '../../domain/text';
 import { encodeBackup, MAX_BACKUP_BYTES } from '../../storage/backupFormat';
@@ -176,12 +177,30 @@ describe('merge', () => {
         expect(results).toEqual(['needsPro', 'applied']);
     });
 
+    it('notifies subscribers when it restores only the missing photo of a card', async () => {
+        const document = buildDocument({ photoUri: PHOTO.fileName });
+        const device = await createDevice([document]);
+        const listener = jest.fn();
+        device.store.subscribeToDocuments(listener);
+        await restoreText(device, encodeDocuments([document], [PHOTO]));
+        expect(listener).toHaveBeenCalledWith([expect.objectContaining({ document })]);
+    });
+
     it('replaces a damaged stored card', async () => {
         const document = buildDocument();
         const services = createFakeServices();
         services.userStorage.values.set(getCardKey(document.card.id), '{');
         await restoreText({ services, store: createAppStore(services) }, encodeDocuments([document]));
         expect(getTitles(createAppStore(services))).toEqual([document.card.title]);
+    });
+
+    it('names the card that the free tier will edit when two were created at the same time', async () => {
+        const device = await createDevice([buildDocument({ order: 1 })]);
+        const { preview } = await chooseText(device, encodeDocuments([buildDocument({ order: 0 })]));
+        const { cards, today } = device.store.state.getState();
+        const editableCard = findOnlyEditableCard(preview.steps, cards, today);
+        await device.store.backup.restoreChosenFile();
+        expect(editableCard.id).toBe(device.store.state.getState().mostRecentCardId);
     });
 
     it('skips a card that a newer app has stored', async () => {

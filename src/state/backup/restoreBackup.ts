@@ -1,10 +1,10 @@
-import { mergeIncomingDocuments } from '../../domain/mergeIncoming';
 import { getChangedDocuments, planRestore, type RestoreStep } from '../../domain/restorePlan';
 import type { CardDocument } from '../../domain/types';
 import type { Backup, BackupPhoto } from '../../storage/backupFormat';
 import { JOURNAL_KEY_PREFIX, restoreJournalFormat } from '../../storage/restoreJournal';
-import { getCardKey } from '../../storage/userDataRepository';
 import type { ControllerContext } from '../controllerContext';
+import { notifyPhotoStored } from '../images/notifyPhotoStored';
+import { omitNewerVersionCards, saveIncomingDocuments } from '../incomingDocuments';
 
 export interface RestorePreview {
     backup: Backup;
@@ -15,12 +15,7 @@ export interface RestorePreview {
 
 export async function previewRestore({ services, store }: ControllerContext, backup: Backup): Promise<RestorePreview> {
     const storedFileNames = new Set(await services.backgroundPhotos.listPhotos());
-
-    // A stored card that only a newer app can read is newer work than any backup that this app can read.
-    const { unreadableValues } = store.state.getState();
-    const newerKeys = new Set(unreadableValues.filter(({ reason }) => reason === 'newerVersion').map(({ key }) => key));
-    const documents = backup.documents.filter(({ card }) => !newerKeys.has(getCardKey(card.id)));
-
+    const documents = omitNewerVersionCards(store, backup.documents);
     const steps = planRestore(documents, store.getDocument, services.system.getTime());
     const usedFileNames = new Set(steps.map(({ document }) => document.card.photoUri));
     const missingPhotos = backup.photos.filter(
@@ -47,6 +42,7 @@ export async function commitRestore(
         await rollBackRestore(context, journalKey, missingPhotos);
         throw error;
     }
+    for (const { fileName } of missingPhotos) notifyPhotoStored(context.store, fileName);
     await applyJournal(context, journalKey, documents);
 }
 
@@ -66,8 +62,7 @@ async function applyJournal(
     journalKey: string,
     documents: readonly CardDocument[],
 ): Promise<void> {
-    const isStored = await store.saveDocuments(mergeIncomingDocuments(documents, store.getDocument));
-    if (!isStored) return;
+    if (!(await saveIncomingDocuments(store, documents))) return;
     await services.userStorage
         .remove(journalKey)
         .catch((error: unknown) => services.system.logError(`Removing journalKey=${journalKey} failed`, error));

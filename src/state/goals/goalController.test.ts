@@ -40,6 +40,16 @@ describe('addGoals', () => {
         });
     });
 
+    it.each([{ text: 'a'.repeat(61) }, { text: 'Run', target: 1 }])(
+        'adds nothing when the goal %j could not be read back from storage',
+        async (invalidGoal) => {
+            const document = buildDocument({ goals: [] });
+            const store = await createStoreWith([document]);
+            const { status } = store.goals.addGoals(document.card.id, [{ text: 'Swim' }, invalidGoal]);
+            expect([status, store.getDocument(document.card.id)]).toEqual(['invalid', document]);
+        },
+    );
+
     it('keeps a square that was ticked before Undo', async () => {
         const document = buildDocument({ goals: [] });
         const store = await createStoreWith([document]);

@@ -1,6 +1,7 @@
 import { isAllowed } from '../../domain/access';
 import {
     applyAssignedGoals,
+    isValidGoal,
     type NewGoal,
     type AssignedGoal,
     assignGoals,
@@ -8,6 +9,8 @@ import {
 } from '../../domain/addGoals';
 import { getFirstOrder, validateCardDetails } from '../../domain/card';
 import { createNextDocument, type NextCardOptions } from '../../domain/nextPeriod';
+import { hasErrors } from '../../domain/record';
+import { isLive } from '../../domain/tombstone';
 import { translate } from '../../i18n/translate';
 import type { Unsubscribe } from '../../services/core';
 import type { ActionResult } from '../cardActions';
@@ -18,7 +21,7 @@ export type AddGoalsResult = { status: ActionResult; assignedGoals: AssignedGoal
 export type NextPeriodResult = { status: 'applied'; cardId: string } | { status: Exclude<ActionResult, 'applied'> };
 
 export interface GoalController {
-    /** Fills the empty squares in order and never overwrites one. */
+    /** Fills the empty squares in order and never overwrites one. Adds nothing if any goal is invalid. */
     addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult;
     /** Reverts `addGoals`, except for the squares that have changed since. */
     removeGoals(cardId: string, assignedGoals: readonly AssignedGoal[]): void;
@@ -33,6 +36,7 @@ export function createGoalController({ services, store, cardActions }: Controlle
     const { system } = services;
 
     function addGoals(cardId: string, goals: readonly NewGoal[]): AddGoalsResult {
+        if (!goals.every(isValidGoal)) return { status: 'invalid', assignedGoals: [] };
         let assignedGoals: AssignedGoal[] = [];
         const status = cardActions.editDocument(cardId, (document, now) => {
             assignedGoals = assignGoals(document, goals);
@@ -58,7 +62,7 @@ export function createGoalController({ services, store, cardActions }: Controlle
 
     function startNextPeriod(cardId: string, options: NextCardOptions): NextPeriodResult {
         const previous = store.getDocument(cardId);
-        if (previous?.card.deletedAt !== null) return { status: 'notFound' };
+        if (!isLive(previous)) return { status: 'notFound' };
         const state = store.state.getState();
         if (!isAllowed({ type: 'editCard', cardId }, state)) return { status: 'needsPro' };
 
@@ -67,11 +71,12 @@ export function createGoalController({ services, store, cardActions }: Controlle
             now: system.getTime(),
             createId: system.createId,
         });
-        if (Object.keys(validateCardDetails(document.card)).length > 0) return { status: 'invalid' };
+        if (hasErrors(validateCardDetails(document.card))) return { status: 'invalid' };
 
+        const replacesPrevious = !isAllowed({ type: 'createCard' }, state);
         // The old card is deleted only once the new one is stored, so a failed write cannot lose both.
         void store.saveDocuments([document]).then((isStored) => {
-            if (isStored && !isAllowed({ type: 'createCard' }, state)) cardActions.deleteCard(cardId);
+            if (isStored && replacesPrevious) cardActions.deleteCard(cardId);
         });
         if (state.settings.widgetCardId === cardId) void store.updateSettings({ widgetCardId: document.card.id });
         return { status: 'applied', cardId: document.card.id };

@@ -5,8 +5,8 @@ import type { DocumentChange } from '../coreStore';
 /**
  * Deletes photo files that no card refers to. A deleted card keeps its photo until it is purged.
  *
- * Sync and restore write a photo before its card, so an unreferenced file is not necessarily unused. A file is
- * therefore considered only when a card lets go of it, or when it was already there at launch.
+ * A pick or a restore writes a photo before its card, so an unreferenced file is not necessarily unused. A file is
+ * therefore considered only when a card stops referring to it, or when it was already there at launch.
  */
 export function startPhotoCleanup({ services, store }: ControllerContext): Unsubscribe {
     const { backgroundPhotos, system } = services;

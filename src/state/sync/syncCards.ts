@@ -1,8 +1,8 @@
-import { mergeIncomingDocuments } from '../../domain/mergeIncoming';
-import { rewindMissingCards, selectQueuedDocuments } from '../../sync/syncCursor';
+import { omitUnmergedEntries, selectQueuedDocuments, type SyncCursor } from '../../sync/syncCursor';
 import type { SyncStateRepository } from '../../sync/syncStateRepository';
 import type { SyncStore } from '../../sync/syncStore';
 import type { CoreStore } from '../coreStore';
+import { saveIncomingDocuments } from '../incomingDocuments';
 
 /**
  * Pulls and merges every change, then pushes the queue. Documents are stored before the cursor that covers them and
@@ -13,23 +13,23 @@ export async function syncCards(
     store: CoreStore,
     repository: SyncStateRepository,
 ): Promise<void> {
-    let cursor = rewindMissingCards(repository.getCursor(), store.getDocument);
+    const saveCursor = (updatedCursor: SyncCursor): Promise<void> =>
+        repository.saveCursor(omitUnmergedEntries(updatedCursor, store.getDocument));
+
+    let cursor = repository.getCursor();
     let hasMore = true;
     while (hasMore) {
         const page = await syncStore.pull(cursor);
-        // No await separates the merge from the save, so an edit made during the pull is part of the merge.
-        const changedDocuments = mergeIncomingDocuments(page.records, store.getDocument);
-        if (changedDocuments.length > 0) await store.saveDocuments(changedDocuments);
-        await ensureStored(store);
-        await repository.saveCursor(page.cursor);
+        assertStored(await saveIncomingDocuments(store, page.records));
+        await saveCursor(page.cursor);
         ({ cursor, hasMore } = page);
     }
 
     const queuedDocuments = selectQueuedDocuments(store.getDocuments(), cursor);
-    await ensureStored(store);
-    await repository.saveCursor(await syncStore.push(queuedDocuments));
+    assertStored(await store.retrySave());
+    await saveCursor(await syncStore.push(queuedDocuments));
 }
 
-async function ensureStored(store: CoreStore): Promise<void> {
-    if (!(await store.retrySave())) throw new Error('Sync stopped because a write to userStorage failed');
+function assertStored(isStored: boolean): void {
+    if (!isStored) throw new Error('Sync stopped because a write to userStorage failed');
 }

@@ -6,11 +6,12 @@ import { publishEntitlement } from '../../sync/entitlementFiles';
 import { FileSyncStore } from '../../sync/FileSyncStore';
 import { planPhotoSync } from '../../sync/photoPlan';
 import { createPhotoTransfer } from '../../sync/photoTransfer';
-import { selectSupersededFileNames } from '../../sync/syncCursor';
+import { omitUnmergedEntries, selectSupersededFileNames } from '../../sync/syncCursor';
 import { getErrorCode, type SyncErrorCode, tryFileOperation } from '../../sync/syncError';
 import { openSyncSession, type SyncSession } from '../../sync/syncSession';
 import type { SyncStateRepository } from '../../sync/syncStateRepository';
 import type { ControllerContext } from '../controllerContext';
+import { notifyPhotoStored } from '../images/notifyPhotoStored';
 import { syncCards } from './syncCards';
 
 /** `uploading` means that every file is written and the cloud has not taken all of them yet. */
@@ -34,12 +35,6 @@ export function createSyncRunner(
         await publishEntitlement(session, files, entitlement, repository);
     }
 
-    /** Saves the cards again as new objects, so that screens, widgets and the wallpaper draw the photo. */
-    function announcePhoto(photoUri: string): void {
-        const documents = store.getDocuments().filter(({ card }) => card.photoUri === photoUri);
-        void store.saveDocuments(documents.map((document) => ({ ...document, card: { ...document.card } })));
-    }
-
     async function syncDirectory(session: SyncSession, files: readonly CloudFile[]): Promise<SyncResult> {
         const { directory, deviceId } = session;
         const syncStore = new FileSyncStore(directory, deviceId, logError);
@@ -50,7 +45,9 @@ export function createSyncRunner(
         for (const name of [...selectSupersededFileNames(repository.getCursor()), ...photoPlan.obsoleteFileNames]) {
             await tryFileOperation(name, () => directory.deleteFile(name), logError);
         }
-        const hasAllPhotos = await photoTransfer.run(session, photoPlan, announcePhoto);
+        const hasAllPhotos = await photoTransfer.run(session, photoPlan, (photoUri) =>
+            notifyPhotoStored(store, photoUri),
+        );
 
         const uploadStatus = await directory.getUploadStatus();
         if (!hasAllPhotos) return syncStore.lastError() ?? 'fileFailed';
@@ -58,6 +55,9 @@ export function createSyncRunner(
     }
 
     async function runSync(): Promise<SyncResult> {
+        // Runs offline and without Pro too: after a restore or an edit, a card no longer shows what it has lost.
+        await repository.saveCursor(omitUnmergedEntries(repository.getCursor(), store.getDocument));
+
         const hadAccess = hasSyncAccess();
         const isCancelled = (): boolean =>
             !store.state.getState().settings.syncEnabled || hasSyncAccess() !== hadAccess;
