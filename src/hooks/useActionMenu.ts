@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +27,12 @@ export function useActionMenu(): (menu: ActionMenu) => void {
     const colors = useColors();
     const palette = usePalette();
     const insets = useSafeAreaInsets();
+    const [choice, setChoice] = useState<{ action: MenuAction | undefined }>();
+
+    // The library reports the choice before it has rendered as closed, and drops a menu that is opened until then.
+    useEffect(() => {
+        choice?.action?.onPress();
+    }, [choice]);
 
     return ({ title, message, actions, cancelLabel = translate('common.cancel') }) => {
         Keyboard.dismiss();
@@ -48,14 +55,15 @@ export function useActionMenu(): (menu: ActionMenu) => void {
                     borderTopRightRadius: radii.sheet,
                     paddingTop: spacing.md,
                     paddingHorizontal: spacing.sm,
-                    paddingBottom: insets.bottom,
+                    paddingBottom: Math.max(insets.bottom, spacing.sm),
                 },
                 textStyle: { ...typography.bodyStrong, color: colors.text },
-                titleTextStyle: { ...typography.button, color: colors.text },
+                // Not Fredoka, because a title can quote the user's text.
+                titleTextStyle: { ...typography.button, fontSize: 20, lineHeight: 26, color: colors.text },
                 messageTextStyle: { ...typography.small, color: colors.textSecondary },
                 separatorStyle: { backgroundColor: colors.border },
             },
-            (index) => actions[index ?? actions.length]?.onPress(),
+            (index) => setChoice({ action: actions[index ?? actions.length] }),
         );
     };
 }

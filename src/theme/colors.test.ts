@@ -13,6 +13,7 @@ it.each(THEMES)('keeps every text colour of $name at 4.5:1 or more', ({ palette 
     const foregrounds = [colors.text, colors.textSecondary, colors.accentText, colors.highlight, colors.danger];
     const pairs = [
         ...backgrounds.flatMap((background) => foregrounds.map((foreground) => [foreground, background])),
+        [colors.placeholder, colors.surface],
         [colors.onAccent, colors.accent],
         [colors.onHighlight, colors.highlight],
     ];

@@ -14,6 +14,8 @@ export interface Colors {
     scrim: string;
     text: string;
     textSecondary: string;
+    /** Legible on `surface` only. */
+    placeholder: string;
     /** A fill, with `onAccent` for what is drawn on it. */
     accent: string;
     onAccent: string;
@@ -24,6 +26,8 @@ export interface Colors {
     highlight: string;
     onHighlight: string;
     danger: string;
+    /** The outline of a focused field. In a light theme, `accentText` can be mistaken for `danger`. */
+    focus: string;
 }
 
 export function createColors(palette: Palette): Colors {
@@ -37,6 +41,7 @@ export function createColors(palette: Palette): Colors {
         scrim: addAlpha('#000000', isDark ? 0.6 : 0.4),
         text: palette.text,
         textSecondary: mixColors(palette.bg, palette.text, 0.76),
+        placeholder: mixColors(palette.square, palette.text, 0.64),
         accent: palette.done,
         onAccent: getForegroundColor(palette, palette.done),
         accentText: isDark ? palette.done : palette.line,
@@ -44,5 +49,6 @@ export function createColors(palette: Palette): Colors {
         highlight: palette.line,
         onHighlight: getForegroundColor(palette, palette.line),
         danger: isDark ? '#FFA19A' : '#A61B14',
+        focus: isDark ? palette.done : palette.text,
     };
 }

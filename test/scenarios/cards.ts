@@ -122,7 +122,27 @@ export const cardScenarios: Scenario[] = [
             await clickButton(page, 'Card actions');
         },
     },
-    { name: 'card-delete-confirmation', query: LONG_TEXT, open: (page) => chooseCardAction(page, 'Delete card') },
+    {
+        name: 'card-delete-confirmation',
+        query: LONG_TEXT,
+        async open(page) {
+            await chooseCardAction(page, 'Delete card');
+            await page.getByText('This can’t be undone').waitFor();
+        },
+    },
+    {
+        name: 'card-recovery',
+        async open(page) {
+            await createEmptyCard(page);
+            await page.evaluate(() => {
+                Number.prototype.toLocaleString = () => {
+                    throw new RangeError('The locale is invalid');
+                };
+            });
+            await clickButton(page, 'Paste a list');
+            await page.getByText('Something went wrong').waitFor();
+        },
+    },
     {
         name: 'editor-new',
         async open(page) {

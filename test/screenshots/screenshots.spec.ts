@@ -2,9 +2,11 @@ import { test } from '@playwright/test';
 
 import { loadScenarios, openScenario } from '../scenarios/runScenario';
 
-/** Imitates the phone's text size setting, which react-native-web lacks. SVG text keeps its size. Runs in the page. */
+/** Imitates the phone's text size setting, which react-native-web lacks, except in drawings. Runs in the page. */
 function scaleText(fontScale: number) {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], textarea, input')];
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, textarea, input')].filter(
+        (element) => !element.parentElement.closest('[aria-hidden="true"]'),
+    );
     const metrics = elements.map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize, lineHeight };

@@ -1,8 +1,10 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactElement, use, useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { ScrollBodyContext } from '../../hooks/scrollBodyContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useColors } from '../../theme/ThemeScope';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 
@@ -12,6 +14,7 @@ const FIELD_HEIGHT = 120;
 /** Each submission of the page's form scrolls to the message and announces it again. */
 export function FieldError({ message }: { message: string }): ReactElement {
     const { revealView, submitCount } = use(ScrollBodyContext);
+    const colors = useColors();
     const viewRef = useRef<View>(null);
     useAnnouncement(message);
 
@@ -25,7 +28,8 @@ export function FieldError({ message }: { message: string }): ReactElement {
 
     return (
         <View ref={viewRef} collapsable={false} style={styles.container}>
-            <AppText role='alert' variant='captionStrong' color='danger'>
+            <CircleAlert size={16} color={colors.danger} style={styles.icon} />
+            <AppText role='alert' variant='captionStrong' color='danger' style={styles.message}>
                 {message}
             </AppText>
         </View>
@@ -33,5 +37,7 @@ export function FieldError({ message }: { message: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    container: { marginHorizontal: spacing.xs },
+    container: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.xs },
+    icon: { marginTop: 1 },
+    message: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../theme/ThemeScope';
@@ -16,14 +16,15 @@ export function ProgressPills({ doneCount, totalCount, height = 8 }: ProgressPil
     return (
         <View aria-hidden style={[styles.row, { height, gap: totalCount > 16 ? 2 : 4 }]}>
             {Array.from({ length: totalCount }, (_, index) => (
-                <View
-                    key={index}
-                    style={[styles.pill, { backgroundColor: index < doneCount ? colors.accent : colors.track }]}
-                />
+                <Pill key={index} color={index < doneCount ? colors.accent : colors.track} />
             ))}
         </View>
     );
 }
+
+const Pill = memo(function Pill({ color }: { color: string }): ReactElement {
+    return <View style={[styles.pill, { backgroundColor: color }]} />;
+});
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },

@@ -2,31 +2,44 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '../../theme/tokens';
+import { useContentLayout } from '../../responsive/useContentLayout';
+import { useColors } from '../../theme/ThemeScope';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { GlowBackground } from '../atoms/GlowBackground';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
+const MAX_DIALOG_HEIGHT = 740;
+
 interface ScreenProps extends PageBodyProps {
     header: ReactNode;
     /** Drawn over everything else. */
     overlay?: ReactNode;
+    /** A short form or message, which a tablet shows in a centred panel. */
+    isDialog?: boolean;
 }
 
 /** A full screen: background, safe areas, a header, scrolling content and pinned actions above the keyboard. */
-export function Screen({ header, overlay, ...bodyProps }: ScreenProps): ReactElement {
+export function Screen({ header, overlay, isDialog = false, ...bodyProps }: ScreenProps): ReactElement {
     const insets = useSafeAreaInsets();
+    const colors = useColors();
+    const { columnWidth, isTablet } = useContentLayout();
+    const paddingTop = Math.max(insets.top + spacing.xs, spacing.md);
+    const columnStyle =
+        isDialog && isTablet
+            ? [styles.dialog, { backgroundColor: colors.sheet, borderColor: colors.border }]
+            : { maxWidth: columnWidth };
     return (
         <View style={styles.screen}>
             <FocusedStatusBar />
             <GlowBackground />
-            <KeyboardAvoidingView behavior='padding' style={styles.column}>
-                <View style={[styles.header, { paddingTop: Math.max(insets.top + spacing.xs, spacing.md) }]}>
-                    {header}
+            <KeyboardAvoidingView behavior='padding' style={[styles.frame, { paddingTop }]}>
+                <View style={[styles.column, columnStyle]}>
+                    <View style={styles.header}>{header}</View>
+                    <SaveFailureNotice />
+                    <PageBody {...bodyProps} />
                 </View>
-                <SaveFailureNotice />
-                <PageBody {...bodyProps} />
             </KeyboardAvoidingView>
             {overlay}
         </View>
@@ -35,6 +48,17 @@ export function Screen({ header, overlay, ...bodyProps }: ScreenProps): ReactEle
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
+    frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    column: { flex: 1, width: '100%' },
+    dialog: {
+        maxWidth: sizes.maxContentWidth,
+        maxHeight: MAX_DIALOG_HEIGHT,
+        marginBottom: spacing.xl,
+        paddingTop: spacing.lg,
+        paddingHorizontal: spacing.sm,
+        borderRadius: radii.sheet,
+        borderWidth: 1,
+        boxShadow: '0 16px 48px #00000029',
+    },
     header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

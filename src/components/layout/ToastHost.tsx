@@ -18,6 +18,15 @@ const HOST_HEIGHT = 200;
 export function ToastHost({ paddingBottom }: { paddingBottom: number }): ReactElement {
     const toast = useAppState((state) => state.toast);
     const isFocused = useIsFocused();
+    const { dismissToast } = useAppStore();
+
+    // Also runs without focus, so that opening another screen does not restart the time.
+    useEffect(() => {
+        if (!toast) return;
+        const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
+        return () => clearTimeout(timer);
+    }, [toast, dismissToast]);
+
     return <View style={[styles.host, { paddingBottom }]}>{toast && isFocused && <ToastView toast={toast} />}</View>;
 }
 
@@ -26,10 +35,6 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
     const colors = useColors();
     const { message, action } = toast;
     useAnnouncement(message);
-    useEffect(() => {
-        const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
-        return () => clearTimeout(timer);
-    }, [toast, dismissToast]);
 
     function runAction(): void {
         dismissToast();

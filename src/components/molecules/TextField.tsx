@@ -22,7 +22,7 @@ export function TextField({ label, lengthLimit, error, style, ...inputProps }: T
     const colors = useColors();
     const palette = usePalette();
     const [isFocused, setFocused] = useState(false);
-    const focusColor = isFocused ? colors.accentText : colors.border;
+    const focusColor = isFocused ? colors.focus : colors.border;
     const { revealView } = use(ScrollBodyContext);
     const fieldRef = useRef<View>(null);
     const [fieldHeight, setFieldHeight] = useState(0);
@@ -48,7 +48,7 @@ export function TextField({ label, lengthLimit, error, style, ...inputProps }: T
                 aria-label={label}
                 accessibilityHint={error}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
-                placeholderTextColor={colors.textSecondary}
+                placeholderTextColor={colors.placeholder}
                 cursorColor={colors.accentText}
                 // iOS takes the caret's colour from this one. Android would paint it opaque behind selected text.
                 selectionColor={Platform.select({ ios: colors.accentText })}

@@ -46,7 +46,7 @@ export function RestoreScreen(): ReactElement | null {
 
 function FileProblemPage({ problem }: { problem: FileProblem }): ReactElement {
     return (
-        <Screen header={<RestoreHeader />} footer={<ChooseFileButton variant='primary' />}>
+        <Screen isDialog header={<RestoreHeader />} footer={<ChooseFileButton variant='primary' />}>
             <FailureMessage
                 icon={PROBLEM_ICONS[problem]}
                 title={translate(`backup.problems.${problem}.title`)}
@@ -81,7 +81,7 @@ function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
             </>
         );
         return (
-            <Screen header={<RestoreHeader />} footer={footer}>
+            <Screen isDialog header={<RestoreHeader />} footer={footer}>
                 <StatusMessage
                     icon={CircleCheck}
                     title={translate('backup.restore.upToDate')}
@@ -93,6 +93,7 @@ function PreviewPage({ preview }: { preview: RestorePreview }): ReactElement {
 
     return (
         <Screen
+            isDialog
             header={<RestoreHeader />}
             footer={
                 <Button

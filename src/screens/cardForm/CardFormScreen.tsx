@@ -1,6 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { CardScope } from '../../components/layout/CardScope';
 import { Screen } from '../../components/layout/Screen';
@@ -9,10 +8,8 @@ import { Button } from '../../components/molecules/Button';
 import { RowGroup } from '../../components/molecules/Panel';
 import { Section } from '../../components/molecules/Section';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { TextField } from '../../components/molecules/TextField';
 import { normalizeCardDetails } from '../../domain/card';
 import { getHiddenGoals, MAX_GRID_SIZE } from '../../domain/grid';
-import { MAX_TITLE_LENGTH } from '../../domain/text';
 import type { CardDocument } from '../../domain/types';
 import { useAppStore } from '../../hooks/appContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
@@ -22,6 +19,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { GridSizeField } from './GridSizeField';
 import { PeriodField } from './PeriodField';
+import { TitleField } from './TitleField';
 import { useCardForm } from './useCardForm';
 
 /** The confirmation names this many of the goals that it would remove. */
@@ -40,7 +38,6 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
     const { details, errors, updateFields } = form;
     const liftGuard = useDiscardGuard(form.hasEdits);
     const [submitCount, setSubmitCount] = useState(0);
-    const titleError = errors.title && translate(`card.errors.${errors.title}`, { limit: MAX_TITLE_LENGTH });
 
     function createCard(): void {
         const result = cardActions.createCard(details);
@@ -82,21 +79,18 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
 
     return (
         <Screen
+            isDialog
             header={
                 <ScreenHeader leading='cancel' title={translate(document ? 'card.menu.edit' : 'card.form.newTitle')} />
             }
             submitCount={submitCount}
             footer={<Button label={translate('common.save')} onPress={submitForm} />}
         >
-            <TextField
-                label={translate('card.form.title')}
+            <TitleField
                 value={details.title}
-                onChangeText={(title) => updateFields({ title })}
-                lengthLimit={MAX_TITLE_LENGTH}
-                error={titleError}
-                selectTextOnFocus={!document}
-                returnKeyType='done'
-                style={styles.title}
+                error={errors.title}
+                isSuggested={!document}
+                onChange={(title) => updateFields({ title })}
             />
             <Section title={translate('card.form.size')}>
                 <GridSizeField value={details.size} onChange={(size) => updateFields({ size })} />
@@ -118,7 +112,3 @@ function CardFormPage({ document }: { document?: CardDocument }): ReactElement {
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    title: { fontFamily: 'Inter-SemiBold', fontSize: 18 },
-});

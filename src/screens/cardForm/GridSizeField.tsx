@@ -6,6 +6,7 @@ import { MiniGrid } from '../../components/atoms/MiniGrid';
 import { ScalePressable } from '../../components/atoms/ScalePressable';
 import { GRID_SIZES, type GridSize } from '../../domain/types';
 import { translate } from '../../i18n/translate';
+import { selectBySize } from '../../responsive/contentLayout';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import { useColors, usePalette } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
@@ -13,7 +14,7 @@ import { radii, spacing } from '../../theme/tokens';
 export function GridSizeField({ value, onChange }: { value: GridSize; onChange(size: GridSize): void }): ReactElement {
     const colors = useColors();
     const palette = usePalette();
-    const { isCompact } = useContentLayout();
+    const gridWidth = selectBySize(useContentLayout(), { compact: 40, regular: 58, tablet: 110 });
     return (
         <View role='radiogroup' aria-label={translate('card.form.size')} style={styles.group}>
             {GRID_SIZES.map((size) => {
@@ -29,7 +30,7 @@ export function GridSizeField({ value, onChange }: { value: GridSize; onChange(s
                     >
                         <MiniGrid
                             size={size}
-                            width={isCompact ? 40 : 58}
+                            width={gridWidth}
                             doneIndexes={[]}
                             palette={{ ...palette, square: isSelected ? colors.accent : colors.track }}
                         />

@@ -11,7 +11,7 @@ export function AppLogo(): ReactElement {
     const { accentText, highlight } = useColors();
     const name = translate('common.appName');
     return (
-        <AppText role='heading' aria-label={name} variant='title' style={styles.logo}>
+        <AppText role='heading' aria-label={name} variant='title' allowFontScaling={false} style={styles.logo}>
             {[...name].map((letter, index) => (
                 <Text key={index} style={{ color: mixColors(accentText, highlight, index / (name.length - 1)) }}>
                     {letter}

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -18,9 +18,33 @@ import { useCardTheme, useIsAllowed } from '../../hooks/usePlanAccess';
 import { formatDate, formatTimeLeft } from '../../i18n/formatDate';
 import { formatBingoStatus, formatFraction } from '../../i18n/formatProgress';
 import { translate } from '../../i18n/translate';
+import { selectBySize } from '../../responsive/contentLayout';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import { ThemeScope, useColors, usePalette } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
+
+const PHONE_METRICS = {
+    padding: spacing.lg,
+    lineGap: 5,
+    pillHeight: 6,
+    title: 'subheading',
+    details: 'caption',
+    progress: 'captionStrong',
+} as const;
+
+const METRICS = {
+    compact: { ...PHONE_METRICS, gridWidth: 64 },
+    regular: { ...PHONE_METRICS, gridWidth: 84 },
+    tablet: {
+        padding: spacing.xl,
+        lineGap: spacing.md,
+        pillHeight: 10,
+        title: 'title',
+        details: 'body',
+        progress: 'bodyStrong',
+        gridWidth: 164,
+    },
+} as const;
 
 interface CardListItemProps {
     card: Card;
@@ -29,10 +53,11 @@ interface CardListItemProps {
 
 /** A card's row, in the card's own theme. */
 export const CardListItem = memo(function CardListItem({ card, onOpen }: CardListItemProps): ReactElement {
-    const document = useCardDocument(card.id);
+    // Deferred, so that the row under an open card renders after the frame of a tick.
+    const document = useDeferredValue(useCardDocument(card.id));
     return (
         <ThemeScope theme={useCardTheme(card)}>
-            {document?.card.deletedAt === null && <CardSummary document={document} onPress={() => onOpen(card.id)} />}
+            {document?.card.deletedAt === null && <CardSummary document={document} onOpen={onOpen} />}
         </ThemeScope>
     );
 });
@@ -44,11 +69,15 @@ function formatDetails(card: Card, today: CalendarDate, locale: string): string 
     return [translate(`card.period.types.${card.periodType}`), `${card.size}×${card.size}`, timeLeft].join(' · ');
 }
 
-function CardSummary({ document, onPress }: { document: CardDocument; onPress(): void }): ReactElement {
+interface CardSummaryProps extends Pick<CardListItemProps, 'onOpen'> {
+    document: CardDocument;
+}
+
+const CardSummary = memo(function CardSummary({ document, onOpen }: CardSummaryProps): ReactElement {
     const { card } = document;
     const colors = useColors();
     const palette = usePalette();
-    const { isCompact } = useContentLayout();
+    const metrics = selectBySize(useContentLayout(), METRICS);
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
     const isEditable = useIsAllowed({ type: 'editCard', cardId: card.id });
@@ -61,47 +90,51 @@ function CardSummary({ document, onPress }: { document: CardDocument; onPress():
     return (
         <ScalePressable
             aria-label={labelParts.join(', ')}
-            onPress={onPress}
+            onPress={() => onOpen(card.id)}
             style={[
                 styles.item,
                 {
+                    gap: metrics.padding,
+                    padding: metrics.padding,
                     backgroundColor: colors.background,
                     borderColor: addAlpha(colors.accent, 0.55),
                     boxShadow: `0 4px 16px ${addAlpha(colors.accent, 0.13)}`,
                 },
             ]}
         >
-            <MiniGrid size={card.size} width={isCompact ? 64 : 84} doneIndexes={doneIndexes} palette={palette} />
-            <View style={styles.summary}>
+            <MiniGrid size={card.size} width={metrics.gridWidth} doneIndexes={doneIndexes} palette={palette} />
+            <View style={[styles.summary, { gap: metrics.lineGap }]}>
                 <View style={styles.row}>
-                    <CardTitle title={card.title} variant='subheading' numberOfLines={2} style={styles.title} />
+                    <CardTitle title={card.title} variant={metrics.title} numberOfLines={2} style={styles.title} />
                     {!isEditable && <Lock size={16} color={colors.textSecondary} style={styles.lock} />}
                 </View>
-                <AppText variant='caption' color='textSecondary'>
+                <AppText variant={metrics.details} color='textSecondary'>
                     {details}
                 </AppText>
-                <ProgressPills doneCount={progress.doneCount} totalCount={progress.totalCount} height={6} />
+                <ProgressPills
+                    doneCount={progress.doneCount}
+                    totalCount={progress.totalCount}
+                    height={metrics.pillHeight}
+                />
                 <View style={styles.row}>
-                    <AppText variant='captionStrong'>{formatFraction(progress)}</AppText>
-                    <AppText variant='captionStrong' color='highlight'>
+                    <AppText variant={metrics.progress}>{formatFraction(progress)}</AppText>
+                    <AppText variant={metrics.progress} color='highlight'>
                         {formatBingoStatus(progress)}
                     </AppText>
                 </View>
             </View>
         </ScalePressable>
     );
-}
+});
 
 const styles = StyleSheet.create({
     item: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.lg,
-        padding: spacing.lg,
         borderRadius: radii.card,
         borderWidth: 1,
     },
-    summary: { flex: 1, gap: 5 },
+    summary: { flex: 1 },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
     title: { flexShrink: 1 },
     lock: { flexShrink: 0 },

@@ -68,11 +68,11 @@ export function CardsScreen(): ReactElement {
 }
 
 function Welcome(): ReactElement {
-    const { contentWidth, windowHeight, isCompact } = useContentLayout();
+    const { contentWidth, windowHeight, isCompact, isTablet } = useContentLayout();
     const isDesktop = useServices().system.platform === 'desktop';
     return (
         <View style={styles.welcome}>
-            <WelcomeIllustration width={Math.min(contentWidth * 0.78, windowHeight * 0.34)} />
+            <WelcomeIllustration width={Math.min(contentWidth * 0.78, windowHeight * (isTablet ? 0.42 : 0.34))} />
             <View style={styles.welcomeText}>
                 <AppText role='heading' variant={isCompact ? 'heading' : 'title'} isCentered>
                     {translate('card.welcome.title')}

@@ -75,5 +75,5 @@ function formatRecapTitle({ doneCount, totalCount, lineCount }: Recap): string {
 
 const styles = StyleSheet.create({
     statistics: { flexDirection: 'row', gap: spacing.sm },
-    statistic: { flex: 1 },
+    statistic: { flexGrow: 1, flexShrink: 1 },
 });

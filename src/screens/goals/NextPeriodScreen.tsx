@@ -11,10 +11,8 @@ import { Notice } from '../../components/molecules/Notice';
 import { RowGroup } from '../../components/molecules/Panel';
 import { Row } from '../../components/molecules/Row';
 import { Section } from '../../components/molecules/Section';
-import { TextField } from '../../components/molecules/TextField';
 import { validateCardDetails } from '../../domain/card';
 import { type CarryOver, getCarriedCells, getNextPeriod } from '../../domain/nextPeriod';
-import { MAX_TITLE_LENGTH } from '../../domain/text';
 import type { Card, CardDocument, Period } from '../../domain/types';
 import { useAppState, useAppStore } from '../../hooks/appContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -24,6 +22,7 @@ import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/tokens';
+import { TitleField } from '../cardForm/TitleField';
 import { ChoiceRow } from './ChoiceRow';
 import { useReplaceConfirmation } from './useReplaceConfirmation';
 
@@ -65,6 +64,7 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
 
     return (
         <Screen
+            isDialog
             header={<ScreenHeader leading='cancel' title={translate('goals.next.title')} />}
             footer={
                 <Button
@@ -74,14 +74,7 @@ function NextPeriodForm({ document }: { document: CardDocument }): ReactElement 
                 />
             }
         >
-            <TextField
-                label={translate('card.form.title')}
-                value={title}
-                lengthLimit={MAX_TITLE_LENGTH}
-                returnKeyType='done'
-                error={titleError && translate(`card.errors.${titleError}`, { limit: MAX_TITLE_LENGTH })}
-                onChangeText={setTypedTitle}
-            />
+            <TitleField value={title} error={titleError} isSuggested onChange={setTypedTitle} />
             <Section title={translate('card.form.period')}>
                 <RowGroup>
                     <Row

@@ -1,9 +1,9 @@
 import type { Card } from '../../domain/types';
 import { useActionMenu } from '../../hooks/useActionMenu';
+import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useBackupExport } from '../backup/useBackupExport';
-import { useUpgradeContinuation } from '../wallpaper/useUpgradeContinuation';
 
 /** Returns a function that asks before `card` is replaced. `startCard` runs on confirmation or after an upgrade. */
 export function useReplaceConfirmation(card: Card, startCard: () => void): () => void {

@@ -8,14 +8,24 @@ import { CircleButton } from '../../components/molecules/CircleButton';
 import { TextField } from '../../components/molecules/TextField';
 import { parseCount } from '../../domain/counter';
 import { MAX_COUNT, MIN_TARGET } from '../../domain/square';
+import { useAppState } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { sizes, spacing } from '../../theme/tokens';
 import type { SquareForm } from './useSquareForm';
 
+/** The largest font scale at which six digits fit a field on the narrowest phone. */
+const MAX_DIGIT_SCALE = 1.15;
+
 export function CounterFields({ form: { fields, errors, updateCounter } }: { form: SquareForm }): ReactElement {
+    const locale = useAppState((state) => state.locale);
     const count = parseCount(fields.count) || 0;
     const error = errors.count ?? errors.target;
-    const numberInputProps = { inputMode: 'numeric', selectTextOnFocus: true, style: styles.input } as const;
+    const numberInputProps = {
+        inputMode: 'numeric',
+        selectTextOnFocus: true,
+        maxFontSizeMultiplier: MAX_DIGIT_SCALE,
+        style: styles.input,
+    } as const;
 
     function stepCount(step: number): void {
         const nextCount = String(count + step);
@@ -61,7 +71,12 @@ export function CounterFields({ form: { fields, errors, updateCounter } }: { for
                 </View>
             </View>
             {error && (
-                <FieldError message={translate(`card.errors.${error}`, { minimum: MIN_TARGET, maximum: MAX_COUNT })} />
+                <FieldError
+                    message={translate(`card.errors.${error}`, {
+                        minimum: MIN_TARGET,
+                        maximum: MAX_COUNT.toLocaleString(locale),
+                    })}
+                />
             )}
         </View>
     );
