@@ -11,7 +11,7 @@ import { createBrowserBillingServices } from './billing/createBrowserBillingServ
 export function startOnPhone(): void {
     const services = { ...createDeviceServices(), ...createBrowserBillingServices(new URLSearchParams()) };
     const store = createAppStore(services);
-    store.start();
     defineBackgroundSyncTask(store);
+    store.start();
     registerRootComponent(() => createElement(App, { services, store }));
 }

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import type { GridCell } from '../../domain/grid';
 import type { CardDocument } from '../../domain/types';
@@ -67,12 +66,17 @@ const GridSquare = memo(function GridSquare({ onToggle, onEdit, ...layout }: Gri
     );
 }, arePropsEqual);
 
-/** Cells are rebuilt on every change, so they are compared by value. */
-function arePropsEqual(
-    { cell, ...props }: GridSquareProps,
-    { cell: nextCell, ...nextProps }: GridSquareProps,
-): boolean {
-    return shallow(cell, nextCell) && shallow(props, nextProps);
+/** Cells are rebuilt on every change, so they are compared by what determines them. */
+function arePropsEqual(previous: GridSquareProps, next: GridSquareProps): boolean {
+    return (
+        previous.cell.square === next.cell.square &&
+        previous.cell.index === next.cell.index &&
+        previous.cell.isFree === next.cell.isFree &&
+        previous.isInCompleteLine === next.isInCompleteLine &&
+        previous.geometry === next.geometry &&
+        previous.onToggle === next.onToggle &&
+        previous.onEdit === next.onEdit
+    );
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ export function GridLayout({ document, width, renderSquare }: GridLayoutProps): 
     const highlightedIndexes = new Set(completeLines.flatMap((line) => line.indexes));
     return (
         <View style={[styles.grid, { width, height: width }]}>
-            <LineStrokes geometry={geometry} completeLines={completeLines} />
+            <LineStrokes geometry={geometry} completeLineIds={completeLines.map((line) => line.id)} />
             {getGridCells(document).map((cell) =>
                 renderSquare({ cell, geometry, isInCompleteLine: highlightedIndexes.has(cell.index) }),
             )}

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useReducedMotion } from 'react-native-reanimated';
 import Svg, { Line as SvgLine } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { LINE_DURATION_MS } from '../../animations/durations';
 import { useRevealProgress } from '../../animations/useRevealProgress';
@@ -13,11 +14,11 @@ const AnimatedLine = Animated.createAnimatedComponent(SvgLine);
 
 interface LineStrokesProps {
     geometry: GridGeometry;
-    completeLines: readonly Line[];
+    completeLineIds: readonly string[];
 }
 
 /** The strokes behind the squares of complete lines. A new one is drawn from end to end. */
-export function LineStrokes({ geometry, completeLines }: LineStrokesProps): ReactElement {
+export const LineStrokes = memo(function LineStrokes({ geometry, completeLineIds }: LineStrokesProps): ReactElement {
     const lines = useMemo(() => getLines(geometry.size), [geometry.size]);
     return (
         <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -27,12 +28,16 @@ export function LineStrokes({ geometry, completeLines }: LineStrokesProps): Reac
                         key={line.id}
                         line={line}
                         geometry={geometry}
-                        isComplete={completeLines.some(({ id }) => id === line.id)}
+                        isComplete={completeLineIds.includes(line.id)}
                     />
                 ))}
             </Svg>
         </View>
     );
+}, arePropsEqual);
+
+function arePropsEqual(previous: LineStrokesProps, next: LineStrokesProps): boolean {
+    return previous.geometry === next.geometry && shallow(previous.completeLineIds, next.completeLineIds);
 }
 
 interface LineStrokeProps {

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { shallow } from 'zustand/shallow';
 
 import { TICK_DURATION_MS } from '../../animations/durations';
 import { useRevealProgress } from '../../animations/useRevealProgress';
@@ -36,20 +37,38 @@ function useFontScale(): number {
 /** Draws one square. It takes no input and is hidden from screen readers. */
 export function SquareFace(props: SquareFaceProps): ReactElement {
     const { cell, geometry } = props;
+    const progress = useRevealProgress(cell.isDone, TICK_DURATION_MS);
+    return (
+        <View aria-hidden style={[styles.face, { width: geometry.side, height: geometry.side }]}>
+            <BaseLayer cell={cell} geometry={geometry} />
+            {cell.isDone && <DoneLayers {...props} progress={progress} />}
+        </View>
+    );
+}
+
+type BaseLayerProps = Pick<SquareFaceProps, 'cell' | 'geometry'>;
+
+/** The square as it looks when it is not done. A tick does not render it again. */
+const BaseLayer = memo(function BaseLayer({ cell, geometry }: BaseLayerProps): ReactElement {
     const palette = usePalette();
     const fontScale = useFontScale();
-    const progress = useRevealProgress(cell.isDone, TICK_DURATION_MS);
     const appearance = cell.isEmpty ? 'empty' : 'normal';
     const shapes = [
         ...buildSquareBase(geometry, ORIGIN, palette, appearance),
         ...buildSquareContent(geometry, ORIGIN, cell, { color: getContentColor(palette, appearance), fontScale }),
     ];
-    return (
-        <View aria-hidden style={[styles.face, { width: geometry.side, height: geometry.side }]}>
-            <ShapeLayer shapes={shapes} width={geometry.side} height={geometry.side} />
-            {cell.isDone && <DoneLayers {...props} progress={progress} />}
-        </View>
-    );
+    return <ShapeLayer shapes={shapes} width={geometry.side} height={geometry.side} />;
+}, isSameBaseLayer);
+
+function isSameBaseLayer(previous: BaseLayerProps, next: BaseLayerProps): boolean {
+    const getInputs = ({ geometry, cell: { isFree, square } }: BaseLayerProps): unknown[] => [
+        geometry,
+        isFree,
+        square.text,
+        square.count,
+        square.target,
+    ];
+    return shallow(getInputs(previous), getInputs(next));
 }
 
 /** The ink that spreads from the centre and covers the square, then the content in its done colour. */

@@ -1,4 +1,5 @@
-import { getGridCells } from '../../domain/grid';
+import { useSyncExternalStore } from 'react';
+
 import type { CardDocument } from '../../domain/types';
 import { useAppStore } from '../../hooks/appContext';
 import { type MenuAction, useActionMenu } from '../../hooks/useActionMenu';
@@ -7,11 +8,14 @@ import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** Returns the actions of a card's menu that apply to it under the current plan. */
-export function useCardMenuActions(document: CardDocument): MenuAction[] {
-    const { id: cardId, title } = document.card;
+export function useCardMenuActions({ card }: Pick<CardDocument, 'card'>): MenuAction[] {
+    const { id: cardId, title } = card;
     const navigation = useAppNavigation();
     const showMenu = useActionMenu();
-    const { cardActions } = useAppStore();
+    const { cardActions, subscribeToDocuments, getDocument } = useAppStore();
+    const hasGoals = useSyncExternalStore(subscribeToDocuments, () =>
+        getDocument(cardId)?.squares.some((square) => square.text !== ''),
+    );
     const isEditable = useIsAllowed({ type: 'editCard', cardId });
 
     function confirmDeletion(): void {
@@ -39,6 +43,5 @@ export function useCardMenuActions(document: CardDocument): MenuAction[] {
     const deleteAction = { label: translate('card.menu.delete'), isDestructive: true, onPress: confirmDeletion };
 
     if (!isEditable) return [deleteAction];
-    const hasGoals = getGridCells(document).some((cell) => !cell.isFree && !cell.isEmpty);
     return hasGoals ? [editAction, rearrangeAction, deleteAction] : [editAction, deleteAction];
 }
