@@ -1,15 +1,10 @@
 import { updateSquare } from '../src/domain/square';
-import { createAppStore } from '../src/state/appStore';
-import { cardFormat } from '../src/storage/schemas';
-import { getCardKey } from '../src/storage/userDataRepository';
 import { getSquareAt } from './buildDocument';
+import { createTestStore } from './createTestStore';
 
 /** Launches a store that holds `documents`, starts only its widget controller and waits for the first publication. */
 export async function startWidgetStore(services, documents = []) {
-    for (const document of documents) {
-        services.userStorage.values.set(getCardKey(document.card.id), cardFormat.encode(document));
-    }
-    const appStore = createAppStore(services);
+    const { store: appStore } = createTestStore(documents, services);
     const stop = appStore.widgets.start();
     await appStore.widgets.flush();
     return { appStore, stop };

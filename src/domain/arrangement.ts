@@ -1,6 +1,6 @@
 import { updateCard } from './card';
 import { getGridCells, toSquareIdIndex } from './grid';
-import { shuffleItems } from './shuffle';
+import { type RandomSource, shuffleItems } from './shuffle';
 import type { CardDocument, Timestamp } from './types';
 
 /** Swaps the squares at two grid indexes. Returns `document` itself when either is the free centre. */
@@ -16,8 +16,8 @@ export function swapSquares(
     return assignSquares(document, [firstIndex, secondIndex], [second.square.id, first.square.id], now);
 }
 
-/** Shuffles the visible squares around the free centre. `getRandom` returns a number in [0, 1). */
-export function shuffleSquares(document: CardDocument, getRandom: () => number, now: Timestamp): CardDocument {
+/** Shuffles the visible squares around the free centre. */
+export function shuffleSquares(document: CardDocument, getRandom: RandomSource, now: Timestamp): CardDocument {
     const cells = getGridCells(document).filter((cell) => !cell.isFree);
     const squareIds = shuffleItems(
         cells.map((cell) => cell.square.id),

@@ -25,7 +25,7 @@ export function addAlpha(color: string, opacity: number): string {
 }
 
 /** Returns the WCAG 2 relative luminance. */
-export function getLuminance(color: string): number {
+function getLuminance(color: string): number {
     const [red = 0, green = 0, blue = 0] = parseChannels(color).map((channel) => {
         const value = channel / 255;
         return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;

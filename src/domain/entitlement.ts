@@ -39,3 +39,11 @@ export function hasActiveStatus({ status }: Entitlement): boolean {
 export function isSubscription(plan: Plan): boolean {
     return plan === 'monthly' || plan === 'yearly';
 }
+
+/**
+ * Returns when a cancelled subscription ends, otherwise null. One that renews outlives its `expiresAt`, because the
+ * device may not have seen the renewal yet.
+ */
+export function getLapseTime({ willRenew, expiresAt, checkedAt }: Entitlement): Timestamp | null {
+    return willRenew || expiresAt === null || expiresAt <= checkedAt ? null : expiresAt;
+}

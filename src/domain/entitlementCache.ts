@@ -1,9 +1,10 @@
-import { type Entitlement, hasActiveStatus } from './entitlement';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { type Entitlement, getLapseTime, hasActiveStatus } from './entitlement';
 import type { Timestamp } from './types';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const RECHECK_INTERVAL_MS = DAY_MS;
-const MAX_OFFLINE_AGE_MS = 7 * DAY_MS;
+const RECHECK_INTERVAL_MS = millisecondsInDay;
+const MAX_OFFLINE_AGE_MS = 7 * millisecondsInDay;
 
 /** The store's last answer and its age. */
 export interface EntitlementCache {
@@ -22,12 +23,9 @@ export function updateCacheAge(cache: EntitlementCache, now: Timestamp): Entitle
     return { ...cache, ageMs: cache.ageMs + Math.max(0, now - cache.observedAt), observedAt: now };
 }
 
-/**
- * Returns the cache age at which a cancelled subscription ends, or Infinity. A renewing subscription outlives its
- * `expiresAt`, because the device may not have seen the renewal yet.
- */
-function getExpiryAge({ expiresAt, willRenew, checkedAt }: Entitlement): number {
-    return willRenew || expiresAt === null || expiresAt <= checkedAt ? Infinity : expiresAt - checkedAt;
+/** Returns the cache age at which a cancelled subscription ends, or Infinity. */
+function getExpiryAge(entitlement: Entitlement): number {
+    return (getLapseTime(entitlement) ?? Infinity) - entitlement.checkedAt;
 }
 
 export function hasCancellationTakenEffect({ entitlement, ageMs }: EntitlementCache): boolean {

@@ -4,7 +4,7 @@ import { buildDocument, getSquareAt, JANUARY_DETAILS } from '../../test/buildDoc
 import { TEST_TIME } from '../../test/fakes/FakeSystem';
 import { updateCard, updateCardDetails } from './card';
 import { getGridCells } from './grid';
-import { mergeDocuments, revealHiddenGoals } from './merge';
+import { expandGridToFitGoals, mergeDocuments } from './merge';
 import { clearSquare, updateSquare } from './square';
 import { createPurgedDocument, markDeleted } from './tombstone';
 import { GRID_SIZES } from './types';
@@ -148,7 +148,7 @@ describe('mergeDocuments', () => {
     });
 });
 
-describe('revealHiddenGoals', () => {
+describe('expandGridToFitGoals', () => {
     const base = buildDocument({ size: 5, goals: [] });
     const mergeShapeWithGoal = (shape, index) =>
         mergeDocuments(
@@ -157,24 +157,24 @@ describe('revealHiddenGoals', () => {
         );
 
     it('grows a shrunk grid to the smallest size that holds a goal from another device', () => {
-        expect(revealHiddenGoals(mergeShapeWithGoal({ size: 3 }, 3)).card.size).toBe(4);
+        expect(expandGridToFitGoals(mergeShapeWithGoal({ size: 3 }, 3)).card.size).toBe(4);
     });
 
     it('turns off a free centre that covers a goal from another device', () => {
         const merged = mergeShapeWithGoal({ size: 5, freeCentre: true }, 12);
 
-        expect(revealHiddenGoals(merged).card).toMatchObject({ size: 5, freeCentre: false });
+        expect(expandGridToFitGoals(merged).card).toMatchObject({ size: 5, freeCentre: false });
     });
 
     it('returns the document itself when every goal is visible', () => {
         const merged = mergeShapeWithGoal({ size: 3 }, 0);
 
-        expect(revealHiddenGoals(merged)).toBe(merged);
+        expect(expandGridToFitGoals(merged)).toBe(merged);
     });
 
     it('is not undone by merging the smaller grid again', () => {
         const merged = mergeShapeWithGoal({ size: 3 }, 3);
-        const revealed = revealHiddenGoals(merged);
+        const revealed = expandGridToFitGoals(merged);
 
         expect(mergeDocuments(revealed, merged)).toBe(revealed);
     });

@@ -6,7 +6,7 @@ import { type Card, type CardDocument, GRID_SIZES, type Square } from './types';
 /** The values of a record, most significant first. Of two versions of a record, the greater key wins. */
 export type RecordKey = readonly (number | string)[];
 
-/** A tombstone outranks every live record. The grid comes last, so `revealHiddenGoals` outranks no other edit. */
+/** A tombstone outranks every live record. The grid comes last, so `expandGridToFitGoals` outranks no other edit. */
 export function getCardRecordKey(card: Card): RecordKey {
     return [
         card.deletedAt ?? -1,
@@ -37,7 +37,7 @@ export function getProgressRecordKey(square: Square): RecordKey {
 /**
  * Merges two versions of one card, last-writer-wins per record: the card, each square's content and each square's
  * progress. Commutative, associative and idempotent. Returns `local` itself when `incoming` adds nothing.
- * The result can hold text outside its grid; pass it through `revealHiddenGoals` before saving it.
+ * The result can hold text outside its grid; pass it through `expandGridToFitGoals` before saving it.
  */
 export function mergeDocuments(local: CardDocument, incoming: CardDocument): CardDocument {
     if (local.card.id !== incoming.card.id) {
@@ -63,7 +63,7 @@ export function mergeDocuments(local: CardDocument, incoming: CardDocument): Car
 }
 
 /** Grows the grid, or turns the free centre off, until it shows every goal. Returns `document` itself if it does. */
-export function revealHiddenGoals(document: CardDocument): CardDocument {
+export function expandGridToFitGoals(document: CardDocument): CardDocument {
     const { card } = document;
     if (!isLive(document) || getHiddenGoals(document, card).length === 0) return document;
     const shape = GRID_SIZES.filter((size) => size >= card.size)
@@ -73,9 +73,9 @@ export function revealHiddenGoals(document: CardDocument): CardDocument {
 }
 
 function mergeCards(local: Card, incoming: Card): Card {
-    const winner = isGreater(getCardRecordKey(incoming), getCardRecordKey(local)) ? incoming : local;
+    const latest = isGreater(getCardRecordKey(incoming), getCardRecordKey(local)) ? incoming : local;
     const { restoredAt } = (incoming.restoredAt ?? -1) > (local.restoredAt ?? -1) ? incoming : local;
-    return winner.restoredAt === restoredAt ? winner : { ...winner, restoredAt };
+    return latest.restoredAt === restoredAt ? latest : { ...latest, restoredAt };
 }
 
 function mergeSquares(local: Square, incoming: Square): Square {

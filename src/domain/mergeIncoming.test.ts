@@ -1,7 +1,7 @@
 import { buildDocument } from '../../test/buildDocument';
 import { TEST_TIME } from '../../test/fakes/FakeSystem';
 import { cardFormat } from '../storage/schemas';
-import { mergeIncomingDocuments, restoreDocument, reviveDocument } from './mergeIncoming';
+import { mergeIncomingDocuments, restoreDocument, recreateDocument } from './mergeIncoming';
 import { createPurgedDocument, markDeleted } from './tombstone';
 
 const DELETION_TIME = TEST_TIME + 1000;
@@ -16,12 +16,12 @@ const listStates = (documents) =>
 
 const backup = buildDocument();
 const tombstone = markDeleted(backup, DELETION_TIME);
-const revived = reviveDocument(backup);
+const recreated = recreateDocument(backup);
 const restored = restoreDocument(backup, createLookup(), RESTORE_TIME);
 
-describe('reviveDocument', () => {
+describe('recreateDocument', () => {
     it('returns a valid live card with a new id', () => {
-        const document = reviveDocument(tombstone);
+        const document = recreateDocument(tombstone);
 
         expect(document.card.id).not.toBe(backup.card.id);
         expect(document.card.deletedAt).toBeNull();
@@ -31,19 +31,19 @@ describe('reviveDocument', () => {
     it('wraps the highest id around', () => {
         const document = buildDocument({ id: 'ffffffff-1111-4111-8111-111111111111' });
 
-        expect(reviveDocument(document).card.id).toBe('00000000-1111-4111-8111-111111111111');
+        expect(recreateDocument(document).card.id).toBe('00000000-1111-4111-8111-111111111111');
     });
 });
 
 describe('restoreDocument', () => {
-    it('revives a card that is deleted on this device', () => {
-        expect(restoreDocument(backup, createLookup(tombstone), RESTORE_TIME).card.id).toBe(revived.card.id);
+    it('recreates a card that is deleted on this device', () => {
+        expect(restoreDocument(backup, createLookup(tombstone), RESTORE_TIME).card.id).toBe(recreated.card.id);
     });
 
-    it('revives again when the revived card is deleted too', () => {
-        const lookup = createLookup(tombstone, markDeleted(revived, DELETION_TIME));
+    it('recreates again when the recreated card is deleted too', () => {
+        const lookup = createLookup(tombstone, markDeleted(recreated, DELETION_TIME));
 
-        expect(restoreDocument(backup, lookup, RESTORE_TIME).card.id).toBe(reviveDocument(revived).card.id);
+        expect(restoreDocument(backup, lookup, RESTORE_TIME).card.id).toBe(recreateDocument(recreated).card.id);
     });
 
     it('returns the stored document itself for a second restore', () => {
@@ -52,24 +52,24 @@ describe('restoreDocument', () => {
 });
 
 describe('mergeIncomingDocuments', () => {
-    const revivedAndDeleted = { [revived.card.id]: 'live', [backup.card.id]: 'deleted' };
+    const recreatedAndDeleted = { [recreated.card.id]: 'live', [backup.card.id]: 'deleted' };
 
     it('returns nothing when the incoming documents are already merged', () => {
         expect(mergeIncomingDocuments([backup], createLookup(backup))).toEqual([]);
     });
 
-    it('revives a restored card when an older tombstone arrives', () => {
-        expect(listStates(mergeIncomingDocuments([tombstone], createLookup(restored)))).toEqual(revivedAndDeleted);
+    it('recreates a restored card when an older tombstone arrives', () => {
+        expect(listStates(mergeIncomingDocuments([tombstone], createLookup(restored)))).toEqual(recreatedAndDeleted);
     });
 
-    it('revives a restored card when an older purged tombstone arrives', () => {
+    it('recreates a restored card when an older purged tombstone arrives', () => {
         const purged = createPurgedDocument(backup.card.id, DELETION_TIME);
 
-        expect(listStates(mergeIncomingDocuments([purged], createLookup(restored)))).toEqual(revivedAndDeleted);
+        expect(listStates(mergeIncomingDocuments([purged], createLookup(restored)))).toEqual(recreatedAndDeleted);
     });
 
-    it('revives a restored card that arrives after its older tombstone', () => {
-        expect(listStates(mergeIncomingDocuments([tombstone, restored], createLookup()))).toEqual(revivedAndDeleted);
+    it('recreates a restored card that arrives after its older tombstone', () => {
+        expect(listStates(mergeIncomingDocuments([tombstone, restored], createLookup()))).toEqual(recreatedAndDeleted);
     });
 
     it('deletes a restored card that a device with a slow clock deleted afterwards', () => {
@@ -78,8 +78,8 @@ describe('mergeIncomingDocuments', () => {
         expect(listStates(changedDocuments)).toEqual({ [backup.card.id]: 'deleted' });
     });
 
-    it('does not revive a card again after its revived copy is deleted', () => {
-        const lookup = createLookup(tombstone, markDeleted(reviveDocument(restored), RESTORE_TIME + 1));
+    it('does not recreate a card again after its recreated copy is deleted', () => {
+        const lookup = createLookup(tombstone, markDeleted(recreateDocument(restored), RESTORE_TIME + 1));
 
         expect(mergeIncomingDocuments([restored], lookup).filter(({ card }) => card.deletedAt === null)).toEqual([]);
     });

@@ -2,8 +2,8 @@ import { compareCardOrder, findMostRecentCard } from './card';
 import { type DocumentLookup, restoreDocument } from './mergeIncoming';
 import type { CalendarDate, Card, CardDocument, Timestamp } from './types';
 
-/** `revived` is an addition of a card that was deleted on this device. */
-export type RestoreChange = 'added' | 'revived' | 'updated' | 'unchanged';
+/** `recreated` is an addition of a card that was deleted on this device. */
+export type RestoreChange = 'added' | 'recreated' | 'updated' | 'unchanged';
 
 export interface RestoreStep {
     change: RestoreChange;
@@ -17,7 +17,7 @@ export function planRestore(
     getDocument: DocumentLookup,
     now: Timestamp,
 ): RestoreStep[] {
-    // A backup can hold a card and its revived copy, which both lead to the copy's id.
+    // A backup can hold a card and its recreated copy, which both lead to the copy's id.
     const steps = new Map<string, RestoreStep>();
     const getPlannedDocument: DocumentLookup = (cardId) => steps.get(cardId)?.document ?? getDocument(cardId);
 
@@ -48,5 +48,5 @@ export function findOnlyEditableCard(
 
 function getChange(backup: CardDocument, stored: CardDocument | undefined, result: CardDocument): RestoreChange {
     if (stored) return stored === result ? 'unchanged' : 'updated';
-    return result.card.id === backup.card.id ? 'added' : 'revived';
+    return result.card.id === backup.card.id ? 'added' : 'recreated';
 }

@@ -23,7 +23,7 @@ export async function saveIncomingDocuments(store: CoreStore, documents: readonl
     if (!(await store.retrySave())) return false;
     if (liveDocuments.length === changedDocuments.length) return true;
 
-    // A tombstone can replace a restored card, so it waits until that card's revived copy is stored.
+    // A tombstone can replace a restored card, so it waits until that card's recreated copy is stored.
     // Merging again includes the edits made meanwhile.
     return store.saveDocuments(mergeIncomingDocuments(incomingDocuments, store.getDocument));
 }

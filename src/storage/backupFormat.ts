@@ -1,6 +1,7 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import * as v from 'valibot';
 
+import { isLive } from '../domain/tombstone';
 import type { CardDocument, Timestamp } from '../domain/types';
 import { importedDocumentSchema } from './importedDocumentSchema';
 import { photoFileNameSchema, timestampSchema } from './schemas';
@@ -39,7 +40,7 @@ const backupSchema = v.object({
     createdAt: timestampSchema,
     documents: v.pipe(
         v.array(importedDocumentSchema),
-        v.everyItem(({ card }) => card.deletedAt === null),
+        v.everyItem((document) => isLive(document)),
         v.check((documents) => new Set(documents.map(({ card }) => card.id)).size === documents.length),
     ),
     photos: v.array(v.object({ fileName: photoFileNameSchema, base64: base64Schema })),

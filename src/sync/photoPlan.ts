@@ -1,4 +1,4 @@
-import { isPurged } from '../domain/tombstone';
+import { isLive, isPurged } from '../domain/tombstone';
 import type { CardDocument } from '../domain/types';
 import type { CloudFile } from '../services/sync';
 import { parsePhotoFileName, type PhotoFileName } from './fileNames';
@@ -35,15 +35,15 @@ export function planPhotoSync({ documents, localPhotoUris, files, deviceId }: Ph
         if (photo.photoUri !== document.card.photoUri) {
             // Another device's photo can arrive before the card record that uses it.
             if (photo.deviceId === deviceId || isPurged(document)) plan.obsoleteFileNames.push(photo.name);
-        } else if (isComplete(photo) && document.card.deletedAt === null) {
+        } else if (isComplete(photo) && isLive(document)) {
             uploadedCardIds.add(photo.cardId);
             if (!localPhotos.has(photo.photoUri)) plan.downloads.push(photo);
         }
     }
 
-    for (const { card } of documents) {
-        const { id: cardId, photoUri, deletedAt } = card;
-        if (deletedAt !== null || photoUri === null || uploadedCardIds.has(cardId)) continue;
+    for (const { card } of documents.filter(isLive)) {
+        const { id: cardId, photoUri } = card;
+        if (photoUri === null || uploadedCardIds.has(cardId)) continue;
         if (localPhotos.has(photoUri)) plan.uploads.push({ cardId, photoUri });
     }
     return plan;

@@ -1,7 +1,7 @@
 /** Groups a burst of ticks into one upload. */
 export const CHANGE_DELAY_MS = 2000;
 export const FIRST_RETRY_DELAY_MS = 5000;
-export const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** A failed write can itself raise a change event, so after a failure those events wait longer. */
 const REMOTE_CHANGE_DELAY_AFTER_FAILURE_MS = 30_000;

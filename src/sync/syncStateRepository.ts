@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import type { CoreServices } from '../services/core';
+import { readValueIfValid } from '../storage/keyValueStore';
 import { idSchema } from '../storage/schemas';
 import { createVersionedFormat, type VersionedFormat } from '../storage/versionedFormat';
 import { type CursorEntry, EMPTY_CURSOR, type SyncCursor } from './syncCursor';
 
-const DEVICE_ID_KEY = 'sync.deviceId';
+const SYNC_DEVICE_ID_KEY = 'sync.deviceId';
 const BINDING_KEY = 'sync.binding';
 const ENTITLEMENT_KEY = 'sync.entitlement';
 const ENTRY_KEY_PREFIX = 'sync.file.';
@@ -67,23 +68,19 @@ export function createSyncStateRepository({
     let cachedDeviceId: string | undefined;
     let cachedCursor: Map<string, CursorEntry> | undefined;
 
-    function readValue<Value>(key: string, format: VersionedFormat<Value>): Value | undefined {
-        const result = format.decode(installationStorage.read(key) ?? '');
-        return result.status === 'ok' ? result.value : undefined;
-    }
-
     async function loadDeviceId(): Promise<string> {
-        const storedId = secureStorage.read(DEVICE_ID_KEY);
+        const storedId = secureStorage.read(SYNC_DEVICE_ID_KEY);
         if (v.is(idSchema, storedId)) return storedId;
         const deviceId = system.createId();
-        await secureStorage.write(DEVICE_ID_KEY, deviceId);
+        await secureStorage.write(SYNC_DEVICE_ID_KEY, deviceId);
         return deviceId;
     }
 
     function loadCursor(): Map<string, CursorEntry> {
         const cursor = new Map<string, CursorEntry>();
         for (const key of installationStorage.getKeys()) {
-            const entry = key.startsWith(ENTRY_KEY_PREFIX) && readValue(key, cursorEntryFormat);
+            const entry =
+                key.startsWith(ENTRY_KEY_PREFIX) && readValueIfValid(installationStorage, key, cursorEntryFormat);
             if (entry) cursor.set(key.slice(ENTRY_KEY_PREFIX.length), entry);
         }
         return cursor;
@@ -111,7 +108,7 @@ export function createSyncStateRepository({
         getDeviceId: async () => (cachedDeviceId ??= await loadDeviceId()),
         acceptNextAccount: () => saveBinding({ accountId: null, deviceId: null }),
         async bindAccount(accountId, deviceId) {
-            const binding = readValue(BINDING_KEY, bindingFormat);
+            const binding = readValueIfValid(installationStorage, BINDING_KEY, bindingFormat);
             if (!binding || (binding.accountId ?? accountId) !== accountId) return false;
             if (binding.deviceId === deviceId) return true;
             await saveCursor(EMPTY_CURSOR);
@@ -120,7 +117,8 @@ export function createSyncStateRepository({
         },
         getCursor: () => new Map(getStoredCursor()),
         saveCursor,
-        getPublishedEntitlement: () => readValue(ENTITLEMENT_KEY, publishedEntitlementFormat),
+        getPublishedEntitlement: () =>
+            readValueIfValid(installationStorage, ENTITLEMENT_KEY, publishedEntitlementFormat),
         savePublishedEntitlement: (published) =>
             installationStorage.write(ENTITLEMENT_KEY, publishedEntitlementFormat.encode(published)),
     };

@@ -5,7 +5,7 @@ import type { PhotoLibraryService, SharedFile, SharingService } from '../../src/
 import { FakePhotoFiles } from './FakePhotoFiles';
 import { createTestId } from './FakeSystem';
 
-export class FakePhotoLibrary implements PhotoLibraryService {
+class FakePhotoLibrary implements PhotoLibraryService {
     isPermissionGranted = true;
     error: Error | null = null;
     savedUris: string[] = [];
@@ -18,7 +18,7 @@ export class FakePhotoLibrary implements PhotoLibraryService {
     };
 }
 
-export class FakeSharing implements SharingService {
+class FakeSharing implements SharingService {
     error: Error | null = null;
     sharedFiles: SharedFile[] = [];
 
@@ -42,7 +42,7 @@ export class FakeBackgroundPhotos extends FakePhotoFiles {
     };
 }
 
-export class FakeRasterizer {
+class FakeRasterizer {
     error: Error | null = null;
     canDecodePhotos = true;
     captures: { scene: Scene; photoUri: string | null; uri: string }[] = [];

@@ -81,12 +81,12 @@ export const Paths = { document: new Directory(''), cache: new Directory('') };
 
 /** Moves every file to a new container, as an iOS app update does. */
 export function moveContainer(containerUri) {
-    const relocate = (uri) => uri.replace(/^file:\/\/\/[^/]+/, containerUri);
+    const rebaseUri = (uri) => uri.replace(/^file:\/\/\/[^/]+/, containerUri);
     const [oldFiles, oldDirectories] = [[...files], [...directories]];
     files.clear();
     directories.clear();
-    oldFiles.forEach(([uri, bytes]) => files.set(relocate(uri), bytes));
-    oldDirectories.forEach((uri) => directories.add(relocate(uri)));
+    oldFiles.forEach(([uri, bytes]) => files.set(rebaseUri(uri), bytes));
+    oldDirectories.forEach((uri) => directories.add(rebaseUri(uri)));
     Paths.document = new Directory(containerUri, 'Documents');
     Paths.cache = new Directory(containerUri, 'Caches');
     Object.values(Paths).forEach((directory) => directory.create({ idempotent: true }));

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 
 import { useAppStore, useServices } from '../../hooks/appContext';
-import type { RestoreOutcome } from '../../state/billing/billingController';
+import type { PurchaseRestoreOutcome } from '../../state/billing/billingController';
 import { type BillingNotice, getBillingNotice } from './billingNotices';
 
 export interface RestorePurchase {
-    restore(): Promise<RestoreOutcome>;
+    restore(): Promise<PurchaseRestoreOutcome>;
     isRestoring: boolean;
     /** Null before and during a restore. */
-    outcome: RestoreOutcome | null;
+    outcome: PurchaseRestoreOutcome | null;
     /** What to tell the user about `outcome`; null after a cancellation. */
     notice: BillingNotice | null;
     clearOutcome(): void;
 }
 
-function getRestoreNotice(outcome: RestoreOutcome | null, isDesktop: boolean): BillingNotice | null {
+function getRestoreNotice(outcome: PurchaseRestoreOutcome | null, isDesktop: boolean): BillingNotice | null {
     switch (outcome) {
         case 'restored':
             return getBillingNotice('restored');
@@ -30,10 +30,10 @@ function getRestoreNotice(outcome: RestoreOutcome | null, isDesktop: boolean): B
 export function useRestorePurchase(): RestorePurchase {
     const { billing } = useAppStore();
     const isDesktop = useServices().system.platform === 'desktop';
-    const [status, setStatus] = useState<RestoreOutcome | 'restoring' | null>(null);
+    const [status, setStatus] = useState<PurchaseRestoreOutcome | 'restoring' | null>(null);
     const outcome = status === 'restoring' ? null : status;
 
-    async function restore(): Promise<RestoreOutcome> {
+    async function restore(): Promise<PurchaseRestoreOutcome> {
         if (billing.state.getState().operation !== null) return 'busy';
         setStatus('restoring');
         const newOutcome = await billing.restore();

@@ -135,7 +135,7 @@ describe('merge', () => {
         device.store.cardActions.deleteCard(deleted.card.id);
         const edited = editSquare(outdated, 0, { done: true }, TEST_TIME + 5);
         const { preview } = await chooseText(device, encodeDocuments([added, deleted, edited, current]));
-        expect(preview.steps.map(({ change }) => change)).toEqual(['added', 'revived', 'updated', 'unchanged']);
+        expect(preview.steps.map(({ change }) => change)).toEqual(['added', 'recreated', 'updated', 'unchanged']);
     });
 
     it('keeps the newer version of each square', async () => {

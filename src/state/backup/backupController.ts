@@ -4,6 +4,7 @@ import { getChangedDocuments } from '../../domain/restorePlan';
 import type { Unsubscribe } from '../../services/core';
 import { type BackupDecodeFailure, decodeBackup, MAX_BACKUP_BYTES } from '../../storage/backupFormat';
 import type { ControllerContext } from '../controllerContext';
+import { createOperationRunner } from '../operationRunner';
 import { exportBackupFile, type ExportResult } from './exportBackup';
 import { commitRestore, previewRestore, replayJournals, type RestorePreview } from './restoreBackup';
 
@@ -11,7 +12,7 @@ export type FileProblem = BackupDecodeFailure | 'tooLarge' | 'unreadable';
 
 export type ChosenFile = { status: 'ok'; preview: RestorePreview } | { status: FileProblem };
 
-export type RestoreResult = { status: 'restored'; cardCount: number } | { status: 'failed' };
+type BackupRestoreResult = { status: 'restored'; cardCount: number } | { status: 'failed' };
 
 export interface BackupState {
     /** At most one operation runs at a time. */
@@ -25,7 +26,7 @@ export interface BackupController {
     /** Opens the file picker and sets `chosenFile`. Resolves to false, and keeps `chosenFile`, when cancelled. */
     chooseFile(): Promise<boolean>;
     /** Restores `chosenFile`. `failed` means that nothing changed. */
-    restoreChosenFile(): Promise<RestoreResult>;
+    restoreChosenFile(): Promise<BackupRestoreResult>;
     /** Releases the memory of `chosenFile`. */
     discardChosenFile(): void;
     start(): Unsubscribe;
@@ -34,24 +35,7 @@ export interface BackupController {
 export function createBackupController(context: ControllerContext): BackupController {
     const { backupFiles, system } = context.services;
     const state = createStore<BackupState>(() => ({ operation: null, chosenFile: null }));
-
-    /** Resolves to `results.busy` while another operation runs, and to `results.failed` when `task` rejects. */
-    async function runOperation<Result>(
-        operation: NonNullable<BackupState['operation']>,
-        task: () => Promise<Result>,
-        results: { busy: Result; failed: Result },
-    ): Promise<Result> {
-        if (state.getState().operation !== null) return results.busy;
-        state.setState({ operation });
-        try {
-            return await task();
-        } catch (error) {
-            system.logError(`Backup operation=${operation} failed`, error);
-            return results.failed;
-        } finally {
-            state.setState({ operation: null });
-        }
-    }
+    const runOperation = createOperationRunner(state, system);
 
     async function readPickedFile(): Promise<ChosenFile | null> {
         const file = await backupFiles.pickFile();
@@ -63,7 +47,7 @@ export function createBackupController(context: ControllerContext): BackupContro
             : result;
     }
 
-    async function restoreChosenFile(): Promise<RestoreResult> {
+    async function restoreChosenFile(): Promise<BackupRestoreResult> {
         const { chosenFile } = state.getState();
         if (chosenFile?.status !== 'ok') return { status: 'failed' };
         // Sync can change the cards while the preview is open.

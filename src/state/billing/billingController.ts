@@ -4,13 +4,16 @@ import { type Entitlement, hasActiveStatus, NO_ENTITLEMENT } from '../../domain/
 import { type EntitlementCache, getRemainingProMs, hasCancellationTakenEffect } from '../../domain/entitlementCache';
 import type { Product } from '../../domain/product';
 import type { ControllerContext } from '../controllerContext';
+import { createOperationRunner } from '../operationRunner';
 import { createEntitlementTracker, type EntitlementTracker } from './entitlementTracker';
 
 export type Catalog = { status: 'unavailable' } | { status: 'ready'; products: readonly Product[] };
 
 /** `busy` means that another purchase or restore was in progress, and this call did nothing. */
 export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed' | 'busy';
-export type RestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | 'failed' | 'busy';
+export type PurchaseRestoreOutcome = 'restored' | 'nothingToRestore' | 'cancelled' | 'failed' | 'busy';
+
+const FALLBACK_OUTCOMES = { busy: 'busy', failed: 'failed' } as const;
 
 export interface BillingState {
     /** The store's last answer. Whether it still grants Pro is `isPro` in the app state. */
@@ -26,7 +29,7 @@ export interface BillingController extends Omit<EntitlementTracker, 'applyEntitl
     state: StoreApi<BillingState>;
     fetchCatalog(): Promise<Catalog>;
     purchase(productId: string): Promise<PurchaseOutcome>;
-    restore(): Promise<RestoreOutcome>;
+    restore(): Promise<PurchaseRestoreOutcome>;
 }
 
 export function createBillingController({ services, store }: ControllerContext): BillingController {
@@ -37,6 +40,7 @@ export function createBillingController({ services, store }: ControllerContext):
         operation: null,
         hasPendingPurchase: false,
     }));
+    const runOperation = createOperationRunner(state, system);
     const { applyEntitlement, ...tracker } = createEntitlementTracker(services, publishCache);
 
     function publishCache(cache: EntitlementCache): void {
@@ -59,22 +63,6 @@ export function createBillingController({ services, store }: ControllerContext):
         }
     }
 
-    async function runOperation<Outcome>(
-        operation: 'purchase' | 'restore',
-        run: () => Promise<Outcome>,
-    ): Promise<Outcome | 'failed' | 'busy'> {
-        if (state.getState().operation !== null) return 'busy';
-        state.setState({ operation });
-        try {
-            return await run();
-        } catch (error) {
-            system.logError(`The store operation "${operation}" failed`, error);
-            return 'failed';
-        } finally {
-            state.setState({ operation: null });
-        }
-    }
-
     async function requestPurchase(productId: string): Promise<PurchaseOutcome> {
         const result = await billing.purchase(productId);
         if (result.status === 'pending') state.setState({ hasPendingPurchase: true });
@@ -86,7 +74,7 @@ export function createBillingController({ services, store }: ControllerContext):
         return 'purchased';
     }
 
-    async function requestRestore(): Promise<RestoreOutcome> {
+    async function requestRestore(): Promise<PurchaseRestoreOutcome> {
         const result = await billing.restore();
         if (result.status === 'cancelled') return 'cancelled';
         applyEntitlement(result.entitlement);
@@ -97,7 +85,7 @@ export function createBillingController({ services, store }: ControllerContext):
         ...tracker,
         state,
         fetchCatalog,
-        purchase: (productId) => runOperation('purchase', () => requestPurchase(productId)),
-        restore: () => runOperation('restore', requestRestore),
+        purchase: (productId) => runOperation('purchase', () => requestPurchase(productId), FALLBACK_OUTCOMES),
+        restore: () => runOperation('restore', requestRestore, FALLBACK_OUTCOMES),
     };
 }

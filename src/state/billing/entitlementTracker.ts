@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { type Entitlement, hasActiveStatus } from '../../domain/entitlement';
 import {
     createEntitlementCache,
@@ -12,7 +14,7 @@ import { ENTITLEMENT_CACHE_KEY, entitlementCacheFormat } from '../../storage/ent
 import { createWriteQueue } from '../../storage/writeQueue';
 
 /** While the app stays open, the longest wait before the cache's age is updated and a failed recheck is retried. */
-const MAX_TIMER_DELAY_MS = 60 * 60 * 1000;
+const MAX_TIMER_DELAY_MS = millisecondsInHour;
 
 type TrackerServices = BillingServices & Pick<CoreServices, 'system' | 'secureStorage'>;
 

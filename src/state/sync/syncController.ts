@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isAllowed } from '../../domain/access';
+import type { Settings } from '../../domain/types';
 import { translate } from '../../i18n/translate';
 import type { Unsubscribe } from '../../services/core';
 import { CloudError } from '../../sync/cloudError';
@@ -110,9 +111,9 @@ export function createSyncController(
         }
     }
 
-    async function acceptAccount(): Promise<SyncActionResult> {
+    async function acceptAccount(settingChanges: Partial<Settings> = {}): Promise<SyncActionResult> {
         await repository.acceptNextAccount();
-        await store.updateSettings({ syncError: null });
+        await store.updateSettings({ ...settingChanges, syncError: null });
         void scheduler.syncNow();
         return 'applied';
     }
@@ -129,10 +130,7 @@ export function createSyncController(
         await refreshDirectoryName();
         const needsDirectory = directoryPicker !== null && state.getState().directoryName === null;
         if (needsDirectory && (await pickDirectory()) === 'cancelled') return 'cancelled';
-        await repository.acceptNextAccount();
-        await store.updateSettings({ syncEnabled: true, syncError: null });
-        void scheduler.syncNow();
-        return 'applied';
+        return acceptAccount({ syncEnabled: true });
     }
 
     async function disableSync(): Promise<SyncActionResult> {

@@ -21,7 +21,9 @@ export function subscribeToSyncTriggers(
             network.subscribeToReconnect(syncNow),
             // Leaving the foreground syncs too, because the system suspends the timer of a recent change.
             system.subscribeToForeground(syncNow),
-            store.state.subscribe((current, previous) => current.isPro !== previous.isPro && syncNow()),
+            store.state.subscribe((current, previous) => {
+                if (current.isPro !== previous.isPro) syncNow();
+            }),
             billingState.subscribe((current, previous) => {
                 if (current.entitlement !== previous.entitlement) scheduler.notifyLocalChange();
             }),
@@ -30,7 +32,8 @@ export function subscribeToSyncTriggers(
 
     function disconnectTriggers(): void {
         scheduler.stop();
-        subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+        subscriptions.forEach((unsubscribe) => unsubscribe());
+        subscriptions = [];
     }
 
     function applyEnabled(isEnabled: boolean): void {

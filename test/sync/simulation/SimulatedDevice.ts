@@ -42,8 +42,8 @@ export class SimulatedDevice {
         void store.saveDocuments(dueDocuments.map(({ card }) => createPurgedDocument(card.id, card.deletedAt)));
     }
 
-    terminate() {
-        this.process?.terminate();
+    terminateProcess() {
+        this.process?.terminateProcess();
         this.process = null;
         this.writesUntilCrash = Infinity;
     }
@@ -62,7 +62,7 @@ export class SimulatedDevice {
             (...parameters) => {
                 if (isRunning && this.writesUntilCrash-- === 0) {
                     onCrash(...parameters);
-                    this.terminate();
+                    this.terminateProcess();
                 }
                 return isRunning ? write(...parameters) : hangForever();
             };
@@ -87,12 +87,12 @@ export class SimulatedDevice {
         const sync = createSyncController({ services, store, cardActions }, { state: billingState });
         const stopSync = sync.start();
 
-        function terminate() {
+        function terminateProcess() {
             isRunning = false;
             stopSync();
         }
 
-        return { store, cardActions, sync, terminate };
+        return { store, cardActions, sync, terminateProcess };
     }
 
     /** Some operations take time, so that edits and deliveries land in the middle of a sync. */
