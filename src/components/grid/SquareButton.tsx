@@ -45,7 +45,11 @@ export function SquareButton({ cell, style, onPress, onLongPress, children }: Sq
                 role={cell.isEmpty ? 'button' : 'checkbox'}
                 aria-checked={cell.isEmpty ? undefined : cell.isDone}
                 aria-label={formatCellLabel(cell)}
-                accessibilityActions={[{ name: 'activate' }, { name: 'edit', label: translate('card.square.edit') }]}
+                accessibilityActions={[
+                    { name: 'activate', label: formatActivateLabel(cell) },
+                    { name: 'edit', label: translate('card.square.edit') },
+                ]}
+                onAccessibilityTap={onPress}
                 onAccessibilityAction={({ nativeEvent }) =>
                     nativeEvent.actionName === 'edit' ? onLongPress() : onPress()
                 }
@@ -55,4 +59,9 @@ export function SquareButton({ cell, style, onPress, onLongPress, children }: Sq
             </Animated.View>
         </GestureDetector>
     );
+}
+
+function formatActivateLabel({ isEmpty, isDone }: GridCell): string {
+    if (isEmpty) return translate('card.editor.addTitle');
+    return translate(isDone ? 'card.square.untick' : 'card.square.tick');
 }

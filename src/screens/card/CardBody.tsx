@@ -20,14 +20,18 @@ import { CardBoard } from './CardBoard';
 import { ProgressLine } from './ProgressLine';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 
+/** The height that the header, heading, progress panel, hint and footer take on a tablet. */
+const RESERVED_HEIGHT = 400;
+
 /** The parts of the Card screen that depend on its squares. */
 export function CardBody({ cardId }: { cardId: string }): ReactElement | null {
     const document = useCardDocument(cardId);
-    const { contentWidth, isCompact } = useContentLayout();
+    const { contentWidth, windowHeight, isCompact, isTablet } = useContentLayout();
     const isEditable = useIsAllowed({ type: 'editCard', cardId });
     const today = useAppState((state) => state.today);
     if (!document || isPurged(document)) return null;
 
+    const gridWidth = isTablet ? Math.min(contentWidth, windowHeight - RESERVED_HEIGHT) : contentWidth;
     const progress = getProgress(document);
     const hasEmptyCells = getGridCells(document).some((cell) => cell.isEmpty);
     // On a small screen they go above the grid, which would push them out of sight.
@@ -41,7 +45,7 @@ export function CardBody({ cardId }: { cardId: string }): ReactElement | null {
                 <ProgressPills doneCount={progress.doneCount} totalCount={progress.totalCount} />
             </Panel>
             {isCompact && shortcuts}
-            <CardBoard document={document} width={contentWidth} />
+            <CardBoard document={document} width={gridWidth} />
             {!isCompact && shortcuts}
             {isEditable && !hasEmptyCells && (
                 <AppText variant='caption' color='textSecondary' isCentered>

@@ -56,8 +56,6 @@ function CardMenuButton({ card }: { card: Card }): ReactElement {
 function CardHeading({ card, isCompact }: { card: Card; isCompact: boolean }): ReactElement {
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
-    // No-break spaces move the whole phrase to the next line.
-    const timeLeft = formatTimeLeft(card, today).replaceAll(' ', '\u00A0');
     const largeVariant = getTextLength(card.title) > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
     return (
         <View style={isCompact && styles.compactHeading}>
@@ -69,7 +67,7 @@ function CardHeading({ card, isCompact }: { card: Card; isCompact: boolean }): R
                 isCentered={isCompact}
             />
             <AppText variant={isCompact ? 'caption' : 'small'} color='textSecondary' isCentered={isCompact}>
-                {`${formatPeriod(card, locale)} · ${timeLeft}`}
+                {[formatPeriod(card, locale), formatTimeLeft(card, today)].join(isCompact ? '\n' : ' · ')}
             </AppText>
         </View>
     );
