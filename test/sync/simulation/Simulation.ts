@@ -97,7 +97,7 @@ export class Simulation {
         absentDevice.services.network.setOnline(false);
         jest.setSystemTime(Date.now() + 45 * millisecondsInDay);
         for (const device of this.devices.filter((other) => other !== absentDevice)) {
-            device.terminate();
+            device.terminateProcess();
             device.launch();
         }
     }
