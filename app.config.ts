@@ -141,7 +141,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
                 'expo-image-picker',
                 { photosPermission: READ_PHOTOS_PURPOSE, cameraPermission: false, microphonePermission: false },
             ],
-            'expo-localization',
+            // The app is in English only. Mirroring would swap a scene's text columns but not its SVG squares.
+            ['expo-localization', { supportsRTL: false }],
             [
                 'expo-media-library',
                 {

@@ -18,6 +18,14 @@ describe('application settings', () => {
         assert.equal(container.NSUbiquitousContainerIsDocumentScopePublic, true);
     });
 
+    it('does not mirror the layout for a right-to-left language', () => {
+        assert.equal(readInfoPlist().ExpoLocalization_supportsRTL, false);
+        assert.match(
+            readText('android/app/src/main/res/values/strings.xml'),
+            /ExpoLocalization_supportsRTL[^>]*>false</,
+        );
+    });
+
     it('has default, dark and tinted iOS icons', () => {
         const { images } = JSON.parse(readText('ios/Daubly/Images.xcassets/AppIcon.appiconset/Contents.json'));
 
