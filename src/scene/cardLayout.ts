@@ -17,7 +17,7 @@ export interface CardLayout {
 }
 
 /** The top of the Lock Screen, which holds the clock and widgets. */
-export const CLOCK_AREA_RATIO = 0.3;
+const CLOCK_AREA_RATIO = 0.3;
 /** The bottom of a phone's Lock Screen, which holds the torch and camera buttons. */
 const BUTTON_AREA_RATIO = 0.13;
 const SIDE_MARGIN_RATIO = 0.043;

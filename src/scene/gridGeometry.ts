@@ -65,7 +65,7 @@ export function getCellOrigin({ cellOrigins, size }: GridGeometry, index: number
     return origin;
 }
 
-export function getCellCenter(geometry: GridGeometry, index: number | undefined): Point {
+function getCellCenter(geometry: GridGeometry, index: number | undefined): Point {
     const { x, y } = getCellOrigin(geometry, index);
     return { x: x + geometry.side / 2, y: y + geometry.side / 2 };
 }

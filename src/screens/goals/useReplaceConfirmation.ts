@@ -10,7 +10,7 @@ export function useReplaceConfirmation(card: Card, startCard: () => void): () =>
     const navigation = useAppNavigation();
     const showMenu = useActionMenu();
     const exportBackup = useBackupExport();
-    const upgradeThenStartCard = useUpgradeContinuation(async () => startCard());
+    const upgradeThenStartCard = useUpgradeContinuation(startCard);
 
     return () =>
         showMenu({

@@ -72,12 +72,12 @@ export function SyncScreen(): ReactElement {
 }
 
 function MainAction({ status: { isAllowed, isEnabled, activity } }: { status: SyncStatus }): ReactElement {
-    const { setEnabled, syncNow, openUpgrade } = useSyncActions();
+    const { setEnabled, syncNow, upgradeThenEnable } = useSyncActions();
     if (isEnabled) {
         const label = translate('sync.syncNow');
         return <Button icon={RefreshCw} label={label} isBusy={activity === 'syncing'} onPress={syncNow} />;
     }
-    if (!isAllowed) return <Button label={translate('sync.getPro')} onPress={openUpgrade} />;
+    if (!isAllowed) return <Button label={translate('sync.getPro')} onPress={upgradeThenEnable} />;
     return (
         <Button
             label={translate('sync.turnOn')}

@@ -52,6 +52,20 @@ it('turns sync on for a user who bought Pro from its row', async () => {
     expect(screen.getByRole('switch', { name: /^Sync with iCloud/ })).toBeChecked();
 });
 
+it('turns sync on for a former subscriber who bought Pro from the details', async () => {
+    const { services, store } = await openSettingsWithSyncOn();
+    await pressSyncSwitch();
+    services.billing.setPlan('expired');
+    await act(() => store.billing.recheck());
+    await pressButton(/^Sync details/);
+    await pressButton('Get Pro to sync');
+
+    await pressButton('Subscribe yearly');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('heading', { name: 'Up to date' })).toBeOnTheScreen();
+});
+
 it('is off until a Pro user turns it on', async () => {
     await openSettings();
 

@@ -13,7 +13,6 @@ import { useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useColors } from '../../theme/ThemeScope';
-import { useUpgradeContinuation } from '../wallpaper/useUpgradeContinuation';
 import { SyncFolderRow } from './SyncFolderRow';
 import { SyncProblemNotice } from './SyncProblemNotice';
 import { useSyncActions } from './useSyncActions';
@@ -46,12 +45,11 @@ export function SyncSection(): ReactElement {
 }
 
 function SyncToggleRow({ status }: { status: SyncStatus }): ReactElement {
-    const { setEnabled } = useSyncActions();
-    const upgradeAndEnable = useUpgradeContinuation(async () => setEnabled(true));
+    const { setEnabled, upgradeThenEnable } = useSyncActions();
     const { provider, isAllowed, isEnabled, statusLine, activity } = status;
     const rowProps = { icon: Cloud, title: translate(`sync.toggle.${provider}`), subtitle: statusLine };
     if (!isAllowed && !isEnabled) {
-        return <Row {...rowProps} accessory={<ProBadge />} onPress={upgradeAndEnable} />;
+        return <Row {...rowProps} accessory={<ProBadge />} onPress={upgradeThenEnable} />;
     }
     return <SwitchRow {...rowProps} value={isEnabled} isDisabled={activity === 'removing'} onChange={setEnabled} />;
 }

@@ -1,5 +1,6 @@
 import { useAppStore, useServices } from '../../hooks/appContext';
 import { useActionMenu } from '../../hooks/useActionMenu';
+import { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { SyncActionResult } from '../../state/sync/syncController';
@@ -7,6 +8,7 @@ import type { SyncProblemAction } from './syncProblems';
 
 export interface SyncActions extends Record<SyncProblemAction, () => void> {
     setEnabled(isEnabled: boolean): void;
+    upgradeThenEnable(): void;
     syncNow(): void;
 }
 
@@ -15,6 +17,7 @@ export function useSyncActions(): SyncActions {
     const { directoryPicker, links, system } = useServices();
     const navigation = useAppNavigation();
     const showMenu = useActionMenu();
+    const upgradeThenEnable = useUpgradeContinuation(() => setEnabled(true));
 
     const openUpgrade = (): void => navigation.navigate('Upgrade');
     const showFailure = (): void => showToast({ message: translate('sync.actionFailed') });
@@ -38,6 +41,7 @@ export function useSyncActions(): SyncActions {
 
     return {
         setEnabled,
+        upgradeThenEnable,
         syncNow: () => void sync.syncNow(),
         chooseFolder: () => void sync.pickDirectory().then(handleResult),
         acceptAccount: () => void sync.acceptAccount().then(handleResult),

@@ -6,7 +6,7 @@ import { Notice } from '../../components/molecules/Notice';
 import { RowGroup } from '../../components/molecules/Panel';
 import { Row } from '../../components/molecules/Row';
 import { translate } from '../../i18n/translate';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { getBillingNotice } from './billingNotices';
 import { FooterLinks } from './FooterLinks';
 import { ManageSubscriptionRow } from './ManageSubscriptionRow';
@@ -15,12 +15,12 @@ import { useBillingState, useProStatusText } from './useBillingState';
 
 /** Upgrade for a user who has Pro. It offers no other plan, since a second purchase would not cancel the first. */
 export function CurrentPlan(): ReactElement {
-    const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const { entitlement } = useBillingState();
     const statusText = useProStatusText();
     const footer = (
         <>
-            <Button label={translate('common.done')} onPress={navigation.goBack} />
+            <Button label={translate('common.done')} onPress={goBack} />
             <FooterLinks />
         </>
     );

@@ -21,6 +21,7 @@ import { useCatalog } from './useCatalog';
 import type { RestorePurchase } from './useRestorePurchase';
 
 const MAX_FULL_NOTICE_FONT_SCALE = 1.2;
+const MIN_TABLET_HEIGHT = 1100;
 
 interface PlanOfferProps {
     tagline: string;
@@ -32,7 +33,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     const { billing } = useAppStore();
     const { operation, hasPendingPurchase, needsConnection } = useBillingState();
     const { catalog, reloadCatalog } = useCatalog();
-    const { isCompact } = useContentLayout();
+    const { isCompact, windowHeight } = useContentLayout();
     const { fontScale } = useWindowDimensions();
     const [selectedProductId, setSelectedProductId] = useState<string>();
     const [hasPurchaseFailed, setPurchaseFailed] = useState(false);
@@ -99,7 +100,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     );
 
     // A notice takes the feature list's space where it would otherwise cover the content.
-    const hasFeatureList = !notice || (!selectedProduct && !isCompact);
+    const hasFeatureList = !notice || windowHeight >= MIN_TABLET_HEIGHT || (!selectedProduct && !isCompact);
     return (
         <ProPage tagline={tagline} footer={footer} hasFeatureList={hasFeatureList}>
             {catalog === null && <PlanOptionsSkeleton />}

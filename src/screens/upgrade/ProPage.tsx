@@ -30,30 +30,24 @@ interface ProPageProps extends PropsWithChildren {
 /** The frame that every state of Upgrade shares: the title and what Pro includes. */
 export function ProPage({ tagline, footer, hasFeatureList = true, children }: ProPageProps): ReactElement {
     const { isCompact } = useContentLayout();
-    const header = (
-        <>
-            <ScreenHeader leading='close' title={isCompact ? translate('pro.title') : undefined} />
-            {!isCompact && (
-                <View style={styles.fan}>
-                    <ThemeFan />
-                </View>
-            )}
-        </>
-    );
+    const header = <ScreenHeader leading='close' title={isCompact ? translate('pro.title') : undefined} />;
     return (
         <Screen header={header} footer={footer}>
-            {!isCompact && (
-                <View style={styles.heading}>
-                    <AppText role='heading' variant='title' isCentered>
-                        {translate('pro.title')}
-                    </AppText>
-                    <AppText variant='small' color='textSecondary' isCentered>
-                        {tagline}
-                    </AppText>
-                </View>
-            )}
-            {hasFeatureList && <FeatureList isCompact={isCompact} />}
-            {children}
+            <View style={styles.content}>
+                {!isCompact && (
+                    <View>
+                        <ThemeFan />
+                        <AppText role='heading' variant='title' isCentered style={styles.title}>
+                            {translate('pro.title')}
+                        </AppText>
+                        <AppText variant='small' color='textSecondary' isCentered>
+                            {tagline}
+                        </AppText>
+                    </View>
+                )}
+                {hasFeatureList && <FeatureList isCompact={isCompact} />}
+                {children}
+            </View>
         </Screen>
     );
 }
@@ -74,8 +68,8 @@ function FeatureList({ isCompact }: { isCompact: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    fan: { marginTop: -20, pointerEvents: 'none' },
-    heading: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+    content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+    title: { marginTop: spacing.md },
     features: { alignSelf: 'center', maxWidth: '100%' },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     featureText: { flexShrink: 1 },

@@ -4,9 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { MiniGrid } from '../../components/atoms/MiniGrid';
 import { addAlpha } from '../../domain/color';
 import { getTheme } from '../../domain/themes';
+import { useContentLayout } from '../../responsive/useContentLayout';
 
 const TILE_SIZE = 96;
 const GRID_WIDTH = 72;
+/** Of the five tiles at a zoom of 1. */
+const FAN_WIDTH = 330;
+/** The height of everything else on Upgrade. */
+const RESERVED_HEIGHT = 760;
+const MIN_ZOOM = 0.6;
 
 /** In drawing order. `position` counts tiles from the centre. */
 const TILES = [
@@ -17,23 +23,27 @@ const TILES = [
     { themeId: 'dusk', position: 0, doneIndexes: [0, 2, 4, 8] },
 ];
 
-/** A decorative fan of cards in premium themes. */
+/** A decorative fan of cards in premium themes, as large as the window allows. */
 export function ThemeFan(): ReactElement {
+    const { contentWidth, windowHeight } = useContentLayout();
+    const zoom = Math.max(MIN_ZOOM, Math.min(contentWidth / FAN_WIDTH, (windowHeight - RESERVED_HEIGHT) / TILE_SIZE));
+    const side = TILE_SIZE * zoom;
+    const tileSize = { width: side, height: side, borderRadius: side * 0.23 };
     return (
-        <View aria-hidden style={styles.fan}>
+        <View aria-hidden style={[styles.fan, { height: side }]}>
             {TILES.map(({ themeId, position, doneIndexes }) => {
                 const { palette } = getTheme(themeId);
                 const distance = Math.abs(position);
                 const transform = [
-                    { translateX: position * (74 - 7 * distance) },
-                    { translateY: 5 * distance ** 2 },
+                    { translateX: position * (74 - 7 * distance) * zoom },
+                    { translateY: 5 * distance ** 2 * zoom },
                     { rotate: `${9 * position}deg` },
                     { scale: 1 - 0.14 * distance },
                 ];
                 const tileColors = { backgroundColor: palette.bg, borderColor: addAlpha(palette.done, 0.6) };
                 return (
-                    <View key={themeId} style={[styles.tile, tileColors, { transform }]}>
-                        <MiniGrid size={3} width={GRID_WIDTH} doneIndexes={doneIndexes} palette={palette} />
+                    <View key={themeId} style={[styles.tile, tileSize, tileColors, { transform }]}>
+                        <MiniGrid size={3} width={GRID_WIDTH * zoom} doneIndexes={doneIndexes} palette={palette} />
                     </View>
                 );
             })}
@@ -42,14 +52,11 @@ export function ThemeFan(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    fan: { height: TILE_SIZE + 6, alignItems: 'center', pointerEvents: 'none' },
+    fan: { alignItems: 'center', pointerEvents: 'none' },
     tile: {
         position: 'absolute',
-        width: TILE_SIZE,
-        height: TILE_SIZE,
         alignItems: 'center',
         justifyContent: 'center',
-        borderRadius: 22,
         borderWidth: 1,
         boxShadow: '0 4px 14px #00000047',
     },

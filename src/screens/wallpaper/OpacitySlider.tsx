@@ -1,10 +1,9 @@
 import Slider from '@react-native-community/slider';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { translate } from '../../i18n/translate';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useColors } from '../../theme/ThemeScope';
 import { sizes, spacing } from '../../theme/tokens';
 import type { PhotoOpacity } from './usePhotoOpacity';
@@ -15,10 +14,6 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function OpacitySlider({ value, setValue, saveValue }: PhotoOpacity): ReactElement {
     const colors = useColors();
-    const navigation = useAppNavigation();
-
-    // From iOS 26 a swipe anywhere goes back, and would take over a drag to the right. The edge swipe stays.
-    useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
     function stepValue({ nativeEvent }: AccessibilityActionEvent): void {
         const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;

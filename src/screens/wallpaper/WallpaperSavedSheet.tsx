@@ -13,8 +13,9 @@ import { useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useColors } from '../../theme/ThemeScope';
-import { radii, spacing } from '../../theme/tokens';
+import { useGoBack } from '../../navigation/useGoBack';
+import { spacing } from '../../theme/tokens';
+import { StepNumber } from '../widgets/StepNumber';
 
 const STEP_KEYS = ['open', 'use', 'confirm'] as const;
 
@@ -22,6 +23,7 @@ const STEP_KEYS = ['open', 'use', 'confirm'] as const;
 export function WallpaperSavedSheet({ route }: ScreenProps<'WallpaperSaved'>): ReactElement {
     const { cardId, isPhotoOmitted } = route.params;
     const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const platform = useServices().system.platform === 'android' ? 'android' : 'ios';
     return (
         <CardScope cardId={cardId}>
@@ -29,7 +31,7 @@ export function WallpaperSavedSheet({ route }: ScreenProps<'WallpaperSaved'>): R
                 <Sheet
                     title={translate('images.saved.title')}
                     subtitle={translate('images.saved.subtitle')}
-                    footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+                    footer={<Button label={translate('common.done')} onPress={goBack} />}
                 >
                     {isPhotoOmitted && <PhotoUnavailableNotice />}
                     <View role='list' style={styles.steps}>
@@ -45,7 +47,7 @@ export function WallpaperSavedSheet({ route }: ScreenProps<'WallpaperSaved'>): R
                     <RowGroup>
                         <Row
                             icon={RefreshCw}
-                            title={translate('images.saved.automaticUpdates')}
+                            title={translate('widgets.guide.row')}
                             subtitle={translate('images.saved.automaticUpdatesDetail')}
                             onPress={() => navigation.replace('AutomaticUpdates', { cardId })}
                         />
@@ -57,14 +59,9 @@ export function WallpaperSavedSheet({ route }: ScreenProps<'WallpaperSaved'>): R
 }
 
 function Step({ number, title, detail }: { number: number; title: string; detail: string }): ReactElement {
-    const colors = useColors();
     return (
         <View accessible role='listitem' style={styles.step}>
-            <View style={[styles.number, { backgroundColor: colors.accent }]}>
-                <AppText variant='button' color='onAccent'>
-                    {number}
-                </AppText>
-            </View>
+            <StepNumber number={number} />
             <View style={styles.stepText}>
                 <AppText variant='bodyStrong'>{title}</AppText>
                 <AppText variant='small' color='textSecondary'>
@@ -78,6 +75,5 @@ function Step({ number, title, detail }: { number: number; title: string; detail
 const styles = StyleSheet.create({
     steps: { gap: spacing.lg, paddingVertical: spacing.sm },
     step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    number: { width: 36, height: 36, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
     stepText: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '../../components/atoms/AppText';
 import { CardScope } from '../../components/layout/CardScope';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -12,6 +13,7 @@ import type { CardDocument } from '../../domain/types';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { isTabletScreen } from '../../scene/cardLayout';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { WallpaperUpdateRows } from '../widgets/WallpaperUpdateRows';
 import { FramedPreview } from './FramedPreview';
@@ -47,6 +49,11 @@ function WallpaperPage({ document }: { document: CardDocument }): ReactElement {
                     themeName={theme.name}
                     onPress={() => navigation.navigate('WallpaperPreview', { cardId: card.id, themeId: theme.id })}
                 />
+                {isTabletScreen(scene) && (
+                    <AppText variant='caption' color='textSecondary' isCentered>
+                        {translate('images.wallpaper.tabletNote')}
+                    </AppText>
+                )}
                 <ThemePicker layout='row' selectedThemeId={theme.id} onSelect={selectTheme} />
                 <RowGroup>
                     <PhotoRows card={card} opacity={scene.photo && !photo.isUnavailable ? opacity : null} />

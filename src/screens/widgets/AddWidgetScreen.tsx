@@ -109,8 +109,8 @@ function AddButtons({ requestWidget }: { requestWidget: (size: HomeWidgetSize) =
 const styles = StyleSheet.create({
     step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     fill: { flex: 1 },
-    backdrop: { padding: spacing.lg, borderRadius: radii.sheet },
-    homePreviews: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.lg },
+    backdrop: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, borderRadius: radii.sheet },
+    homePreviews: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', gap: spacing.lg },
     lockPreview: { alignItems: 'center' },
     clock: { fontSize: 64, lineHeight: 80 },
     buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -1,6 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Sheet } from '../../components/layout/Sheet';
@@ -10,20 +10,24 @@ import { Row } from '../../components/molecules/Row';
 import { useAppState, useAppStore, useServices } from '../../hooks/appContext';
 import { formatPeriod } from '../../i18n/formatDate';
 import { translate } from '../../i18n/translate';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useGoBack } from '../../navigation/useGoBack';
 import { ThemeScope, useColors } from '../../theme/ThemeScope';
 import { NoCardMessage } from './NoCardMessage';
 import { useWidgetSnapshot } from './useWidgetSnapshot';
 import { MediumWidgetPreview } from './WidgetPreviews';
 
+/** A year of day cards would take seconds to mount at once. */
+const PAGE_SIZE = 20;
+
 export function WidgetCardSheet(): ReactElement {
-    const navigation = useAppNavigation();
+    const goBack = useGoBack();
     const colors = useColors();
     const { widgets } = useAppStore();
     const { automationFiles } = useServices();
     const cards = useAppState((state) => state.cards);
     const locale = useAppState((state) => state.locale);
     const { snapshot, theme } = useWidgetSnapshot();
+    const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
     const title = translate('widgets.choice.title');
 
     if (cards.length === 0) {
@@ -37,7 +41,7 @@ export function WidgetCardSheet(): ReactElement {
         <Sheet
             title={title}
             subtitle={translate(automationFiles ? 'widgets.choice.subtitleWithAction' : 'widgets.choice.subtitle')}
-            footer={<Button label={translate('common.done')} onPress={navigation.goBack} />}
+            footer={<Button label={translate('common.done')} onPress={goBack} />}
         >
             <View style={styles.preview}>
                 <ThemeScope theme={theme}>
@@ -46,7 +50,7 @@ export function WidgetCardSheet(): ReactElement {
             </View>
             <View role='radiogroup' aria-label={title}>
                 <RowGroup>
-                    {cards.map((card) => {
+                    {cards.slice(0, visibleCount).map((card) => {
                         const isSelected = card.id === snapshot.cardId;
                         return (
                             <Row
@@ -68,6 +72,13 @@ export function WidgetCardSheet(): ReactElement {
                     })}
                 </RowGroup>
             </View>
+            {cards.length > visibleCount && (
+                <Button
+                    variant='plain'
+                    label={translate('widgets.choice.more')}
+                    onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+                />
+            )}
         </Sheet>
     );
 }

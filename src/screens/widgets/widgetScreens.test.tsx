@@ -43,6 +43,15 @@ describe('the widget card choice', () => {
         expect(JSON.parse(services.widgetHost.displayedText).title).toBe('Older');
     });
 
+    it('lists the cards past the first 20 on request', async () => {
+        await openSettingsRow(/^Widget card/, { documents: Array.from({ length: 21 }, () => buildDocument()) });
+        expect(screen.getAllByRole('radio')).toHaveLength(20);
+
+        await pressButton('Show more cards');
+
+        expect(screen.getAllByRole('radio')).toHaveLength(21);
+    });
+
     it('leads to the form when no card exists', async () => {
         await openSettingsRow(/^Widget card/);
 

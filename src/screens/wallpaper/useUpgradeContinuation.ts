@@ -1,1 +1,0 @@
-export { useUpgradeContinuation } from '../../hooks/useUpgradeContinuation';
