@@ -14,6 +14,9 @@ import { useContentLayout } from '../../responsive/useContentLayout';
 import { spacing } from '../../theme/tokens';
 import { ThemeFan } from './ThemeFan';
 
+/** In a shorter window the artwork would push a plan out of sight. */
+const MIN_ARTWORK_WINDOW_HEIGHT = 810;
+
 const FEATURES = [
     { name: 'cards', icon: Layers },
     { name: 'themes', icon: Palette },
@@ -29,17 +32,22 @@ interface ProPageProps extends PropsWithChildren {
 
 /** The frame that every state of Upgrade shares: the title and what Pro includes. */
 export function ProPage({ tagline, footer, hasFeatureList = true, children }: ProPageProps): ReactElement {
-    const { isCompact } = useContentLayout();
-    const header = <ScreenHeader leading='close' title={isCompact ? translate('pro.title') : undefined} />;
+    const { isCompact, windowHeight } = useContentLayout();
+    const hasArtwork = windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT;
+    const header = <ScreenHeader leading='close' title={hasArtwork ? undefined : translate('pro.title')} />;
     return (
         <Screen header={header} footer={footer}>
             <View style={styles.content}>
                 {!isCompact && (
                     <View>
-                        <ThemeFan />
-                        <AppText role='heading' variant='title' isCentered style={styles.title}>
-                            {translate('pro.title')}
-                        </AppText>
+                        {hasArtwork && (
+                            <>
+                                <ThemeFan />
+                                <AppText role='heading' variant='title' isCentered style={styles.title}>
+                                    {translate('pro.title')}
+                                </AppText>
+                            </>
+                        )}
                         <AppText variant='small' color='textSecondary' isCentered>
                             {tagline}
                         </AppText>
