@@ -1,7 +1,5 @@
 import type { Palette } from './themes';
 
-export const MIN_TEXT_CONTRAST = 4.5;
-
 function parseChannels(color: string): number[] {
     return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }

@@ -1,6 +1,7 @@
 import { buildDocument } from '../../test/buildDocument';
 import { LONG_GOALS } from '../../test/sampleGoals';
-import { getContrastRatio, MIN_TEXT_CONTRAST, mixColors } from '../domain/color';
+import { MIN_TEXT_CONTRAST } from '../../test/contrast';
+import { getContrastRatio, mixColors } from '../domain/color';
 import { getGridCells } from '../domain/grid';
 import { getLines } from '../domain/progress';
 import { THEMES } from '../domain/themes';

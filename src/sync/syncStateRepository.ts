@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { CoreServices } from '../services/core';
 import { readValueIfValid } from '../storage/keyValueStore';
 import { idSchema } from '../storage/schemas';
-import { createVersionedFormat, type VersionedFormat } from '../storage/versionedFormat';
+import { createVersionedFormat } from '../storage/versionedFormat';
 import { type CursorEntry, EMPTY_CURSOR, type SyncCursor } from './syncCursor';
 
 const SYNC_DEVICE_ID_KEY = 'sync.deviceId';

@@ -1,4 +1,5 @@
-import { getContrastRatio, MIN_TEXT_CONTRAST, mixColors } from '../domain/color';
+import { MIN_TEXT_CONTRAST } from '../../test/contrast';
+import { getContrastRatio, mixColors } from '../domain/color';
 import { THEMES } from '../domain/themes';
 import { createColors, GLOW_OPACITY } from './colors';
 

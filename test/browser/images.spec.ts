@@ -1,6 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { getContrastRatio, MIN_TEXT_CONTRAST } from '../../src/domain/color';
+import { getContrastRatio } from '../../src/domain/color';
+import { MIN_TEXT_CONTRAST } from '../contrast';
 import { THEMES } from '../../src/domain/themes';
 import { buildDocument } from '../buildDocument';
 import { SAMPLE_GOALS } from '../sampleGoals';
