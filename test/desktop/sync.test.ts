@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import path from 'node:path';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { translate } from '../../src/i18n/translate';
 import { getSquareAt } from '../buildDocument';
