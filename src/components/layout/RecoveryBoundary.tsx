@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { translate } from '../../i18n/translate';
 import { sizes, spacing } from '../../theme/tokens';
 import { GlowBackground } from '../atoms/GlowBackground';
+import { ThemedStatusBar } from '../atoms/ThemedStatusBar';
 import { Button } from '../molecules/Button';
 import { StatusMessage } from '../molecules/StatusMessage';
 
@@ -36,6 +37,7 @@ function RecoveryScreen({ onRecover }: { onRecover(): void }): ReactElement {
     const { top, bottom } = useSafeAreaInsets();
     return (
         <View style={styles.screen}>
+            <ThemedStatusBar />
             <GlowBackground />
             <ScrollView
                 contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom + spacing.md }]}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,7 @@ import { useContentLayout } from '../../responsive/useContentLayout';
 import { useColors } from '../../theme/ThemeScope';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { GlowBackground } from '../atoms/GlowBackground';
-import { FocusedStatusBar } from './FocusedStatusBar';
+import { ThemedStatusBar } from '../atoms/ThemedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
@@ -23,6 +24,7 @@ interface ScreenProps extends PageBodyProps {
 /** A full screen: background, safe areas, a header, scrolling content and pinned actions above the keyboard. */
 export function Screen({ header, overlay, isDialog = false, ...bodyProps }: ScreenProps): ReactElement {
     const insets = useSafeAreaInsets();
+    const isFocused = useIsFocused();
     const colors = useColors();
     const { columnWidth, isTablet } = useContentLayout();
     const paddingTop = Math.max(insets.top + spacing.xs, spacing.md);
@@ -32,9 +34,9 @@ export function Screen({ header, overlay, isDialog = false, ...bodyProps }: Scre
             : { maxWidth: columnWidth };
     return (
         <View style={styles.screen}>
-            <FocusedStatusBar />
+            {isFocused && <ThemedStatusBar />}
             <GlowBackground />
-            <KeyboardAvoidingView behavior='padding' style={[styles.frame, { paddingTop }]}>
+            <KeyboardAvoidingView behavior='padding' enabled={isFocused} style={[styles.frame, { paddingTop }]}>
                 <View style={[styles.column, columnStyle]}>
                     <View style={styles.header}>{header}</View>
                     <SaveFailureNotice />

@@ -12,8 +12,8 @@ import { useColors } from '../../theme/ThemeScope';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../atoms/AppText';
 import { LiveText } from '../atoms/LiveText';
+import { ThemedStatusBar } from '../atoms/ThemedStatusBar';
 import { CircleButton } from '../molecules/CircleButton';
-import { FocusedStatusBar } from './FocusedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
 
 const DRAG_THRESHOLD = 8;
@@ -48,7 +48,7 @@ export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: S
 
     return (
         <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.scrim }]}>
-            <FocusedStatusBar />
+            <ThemedStatusBar />
             <Pressable
                 accessible={false}
                 aria-hidden

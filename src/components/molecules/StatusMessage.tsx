@@ -20,7 +20,7 @@ export function StatusMessage({ icon, title, message }: StatusMessageProps): Rea
             <AppText role='heading' variant='heading' isCentered>
                 {title}
             </AppText>
-            <AppText color='textSecondary' isCentered>
+            <AppText color='textSecondary' isCentered style={styles.message}>
                 {message}
             </AppText>
         </View>
@@ -29,4 +29,5 @@ export function StatusMessage({ icon, title, message }: StatusMessageProps): Rea
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
+    message: { maxWidth: 400 },
 });

@@ -96,5 +96,11 @@ const styles = StyleSheet.create({
         fontFamily: typography.body.fontFamily,
         fontSize: typography.body.fontSize,
     },
-    multiline: { minHeight: 76, paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
+    multiline: {
+        minHeight: 76,
+        maxHeight: 168,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.md,
+        textAlignVertical: 'top',
+    },
 });

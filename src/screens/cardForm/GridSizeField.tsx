@@ -14,7 +14,7 @@ import { radii, spacing } from '../../theme/tokens';
 export function GridSizeField({ value, onChange }: { value: GridSize; onChange(size: GridSize): void }): ReactElement {
     const colors = useColors();
     const palette = usePalette();
-    const gridWidth = selectBySize(useContentLayout(), { compact: 40, regular: 58, tablet: 110 });
+    const gridWidth = selectBySize(useContentLayout(), { compact: 40, regular: 58, tablet: 84 });
     return (
         <View role='radiogroup' aria-label={translate('card.form.size')} style={styles.group}>
             {GRID_SIZES.map((size) => {
