@@ -8,21 +8,12 @@ import {
     type Device,
     editSquare,
     enableSync,
+    exportBackupText,
     getSquareOn,
     launchDevice,
+    restoreBackupText,
     syncInOrder,
 } from './syncDevices';
-
-async function exportBackupText({ backup, services }: Device) {
-    await backup.exportBackup();
-    return services.backupFiles.exportedFiles[0].text;
-}
-
-async function restoreBackupText({ backup, services }: Device, text: string) {
-    services.backupFiles.setPickedText(text);
-    await backup.chooseFile();
-    await backup.restoreChosenFile();
-}
 
 function relaunchWithCardValue({ services }: Device, cardId: string, value: string) {
     services.userStorage.values.set(getCardKey(cardId), value);

@@ -66,3 +66,14 @@ export async function createSyncedPair(options = {}) {
 export function advanceDays(dayCount: number, ...devices: Device[]) {
     for (const { services } of devices) services.system.time += dayCount * millisecondsInDay;
 }
+
+export async function exportBackupText({ backup, services }: Device) {
+    await backup.exportBackup();
+    return services.backupFiles.exportedFiles[0].text;
+}
+
+export async function restoreBackupText({ backup, services }: Device, text: string) {
+    services.backupFiles.setPickedText(text);
+    await backup.chooseFile();
+    await backup.restoreChosenFile();
+}
