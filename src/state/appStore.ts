@@ -30,10 +30,10 @@ export function createAppStore(services: Services): AppStore {
     const cardActions = createCardActions(store, services.system);
     const context = { services, store, cardActions };
     const billing = createBillingController(context);
+    const backup = createBackupController(context);
+    const goals = createGoalController(context);
     const controllers = {
         billing,
-        backup: createBackupController(context),
-        goals: createGoalController(context),
         images: createImageController(context),
         widgets: createWidgetController(context, billing),
         sync: createSyncController(context, billing),
@@ -47,5 +47,5 @@ export function createAppStore(services: Services): AppStore {
         return () => stopFunctions.forEach((stop) => stop());
     }
 
-    return { ...store, cardActions, squareActions: createSquareActions(context), ...controllers, start };
+    return { ...store, cardActions, squareActions: createSquareActions(context), backup, goals, ...controllers, start };
 }

@@ -1,6 +1,7 @@
 import { type AccessRequest, isAllowed } from '../domain/access';
 import { createCardDocument, getFirstOrder, updateCard, updateCardDetails, validateCardDetails } from '../domain/card';
-import { markDeleted } from '../domain/tombstone';
+import { hasErrors } from '../domain/record';
+import { isLive, markDeleted } from '../domain/tombstone';
 import type { CardDetails, CardDocument, CardStyle, Timestamp } from '../domain/types';
 import type { SystemService } from '../services/core';
 import { selectDefaultTheme } from './appState';
@@ -25,11 +26,11 @@ export interface CardActions {
 
 export function createCardActions(store: CoreStore, system: SystemService): CardActions {
     const isRefused = (request: AccessRequest): boolean => !isAllowed(request, store.state.getState());
-    const isInvalid = (details: CardDetails): boolean => Object.keys(validateCardDetails(details)).length > 0;
+    const isInvalid = (details: CardDetails): boolean => hasErrors(validateCardDetails(details));
 
     function editDocument(cardId: string, edit: DocumentEdit): ActionResult {
         const document = store.getDocument(cardId);
-        if (!document || document.card.deletedAt !== null) return 'notFound';
+        if (!isLive(document)) return 'notFound';
         if (isRefused({ type: 'editCard', cardId })) return 'needsPro';
         const editedDocument = edit(document, system.getTime());
         if (editedDocument !== document) void store.saveDocuments([editedDocument]);
@@ -62,7 +63,7 @@ export function createCardActions(store: CoreStore, system: SystemService): Card
         },
         deleteCard(cardId) {
             const document = store.getDocument(cardId);
-            if (document?.card.deletedAt === null) void store.saveDocuments([markDeleted(document, system.getTime())]);
+            if (isLive(document)) void store.saveDocuments([markDeleted(document, system.getTime())]);
         },
         setDefaultTheme(themeId) {
             if (isRefused({ type: 'useTheme', themeId })) return 'needsPro';

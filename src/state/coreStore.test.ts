@@ -38,6 +38,19 @@ describe('a tick', () => {
     });
 });
 
+describe('an unreadable card', () => {
+    const document = buildDocument();
+    const key = getCardKey(document.card.id);
+
+    it('is no longer reported once a sync or a restore has replaced its damaged value', async () => {
+        const services = createProServices();
+        services.userStorage.values.set(key, '{');
+        const { store } = createTestStore([], services);
+        await store.saveDocuments([document]);
+        expect(store.state.getState().unreadableValues).toEqual([]);
+    });
+});
+
 describe('the list and the widget card', () => {
     function createCards(titles) {
         const { store, services } = createTestStore([], createProServices());

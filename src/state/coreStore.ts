@@ -5,7 +5,7 @@ import { toCalendarDate } from '../domain/period';
 import { hasChanges } from '../domain/record';
 import type { CardDocument, Settings } from '../domain/types';
 import type { CoreServices, Unsubscribe } from '../services/core';
-import { createUserDataRepository } from '../storage/userDataRepository';
+import { createUserDataRepository, getCardKey } from '../storage/userDataRepository';
 import type { AppState, Toast } from './appState';
 
 export interface DocumentChange {
@@ -97,6 +97,18 @@ export function createCoreStore({ system, userStorage }: Pick<CoreServices, 'sys
         }
     }
 
+    /** A sync or a restore can replace a card whose stored value was damaged. */
+    function dismissReplacedCards(): void {
+        const { unreadableValues } = state.getState();
+        if (unreadableValues.length === 0) return;
+        const readableKeys = new Set([...documents.keys()].map(getCardKey));
+        state.setState({
+            unreadableValues: unreadableValues.filter(
+                ({ key, reason }) => reason !== 'damaged' || !readableKeys.has(key),
+            ),
+        });
+    }
+
     function notifyListeners(changes: readonly DocumentChange[]): void {
         for (const listener of listeners) {
             try {
@@ -111,6 +123,7 @@ export function createCoreStore({ system, userStorage }: Pick<CoreServices, 'sys
         const changes = updatedDocuments.map((document) => ({ previous: documents.get(document.card.id), document }));
         for (const document of updatedDocuments) documents.set(document.card.id, document);
         const write = trackWrite(Promise.all(updatedDocuments.map(repository.saveDocument)));
+        if (changes.some(({ previous }) => previous === undefined)) dismissReplacedCards();
         if (changes.some(({ previous, document }) => previous?.card !== document.card)) refreshCards();
         notifyListeners(changes);
         return write;

@@ -2,6 +2,7 @@ import { shuffleSquares, swapSquares } from '../domain/arrangement';
 import { updateCard } from '../domain/card';
 import { getGridCells, getSquare } from '../domain/grid';
 import { getNewLines, getProgress } from '../domain/progress';
+import { hasErrors } from '../domain/record';
 import {
     clearSquare,
     getSquareContent,
@@ -10,6 +11,7 @@ import {
     updateSquare,
     validateSquare,
 } from '../domain/square';
+import { isLive } from '../domain/tombstone';
 import type { CardDocument } from '../domain/types';
 import { translate } from '../i18n/translate';
 import type { Celebration } from './appState';
@@ -64,10 +66,9 @@ export function createSquareActions({ store, cardActions, services }: Controller
 
     function saveSquare(cardId: string, squareId: string, changes: SquareChanges): ActionResult {
         const document = store.getDocument(cardId);
-        const cell =
-            document?.card.deletedAt === null && getGridCells(document).find(({ square }) => square.id === squareId);
+        const cell = isLive(document) && getGridCells(document).find(({ square }) => square.id === squareId);
         if (!cell || cell.isFree) return 'notFound';
-        if (Object.keys(validateSquare({ ...cell.square, ...changes })).length > 0) return 'invalid';
+        if (hasErrors(validateSquare({ ...cell.square, ...changes }))) return 'invalid';
 
         const edit: DocumentEdit = (current, now) => updateSquare(current, squareId, changes, now);
         return editAndReport(cardId, edit, (previous, next) => {

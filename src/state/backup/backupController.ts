@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getChangedDocuments } from '../../domain/restorePlan';
-import type { Unsubscribe } from '../../services/core';
 import { type BackupDecodeFailure, decodeBackup, MAX_BACKUP_BYTES } from '../../storage/backupFormat';
 import type { ControllerContext } from '../controllerContext';
 import { createOperationRunner } from '../operationRunner';
@@ -29,7 +28,6 @@ export interface BackupController {
     restoreChosenFile(): Promise<BackupRestoreResult>;
     /** Releases the memory of `chosenFile`. */
     discardChosenFile(): void;
-    start(): Unsubscribe;
 }
 
 export function createBackupController(context: ControllerContext): BackupController {
@@ -56,7 +54,7 @@ export function createBackupController(context: ControllerContext): BackupContro
         return { status: 'restored', cardCount: getChangedDocuments(preview.steps).length };
     }
 
-    // Before `start`, so that no screen or background task sees half of an interrupted restore.
+    // At construction, so that no screen or background task sees half of an interrupted restore.
     replayJournals(context);
 
     return {
@@ -74,6 +72,5 @@ export function createBackupController(context: ControllerContext): BackupContro
         restoreChosenFile: () =>
             runOperation('restore', restoreChosenFile, { busy: { status: 'failed' }, failed: { status: 'failed' } }),
         discardChosenFile: () => state.setState({ chosenFile: null }),
-        start: () => () => undefined,
     };
 }

@@ -12,7 +12,6 @@ import { createNextDocument, type NextCardOptions } from '../../domain/nextPerio
 import { hasErrors } from '../../domain/record';
 import { isLive } from '../../domain/tombstone';
 import { translate } from '../../i18n/translate';
-import type { Unsubscribe } from '../../services/core';
 import type { ActionResult } from '../cardActions';
 import type { ControllerContext } from '../controllerContext';
 
@@ -29,7 +28,6 @@ export interface GoalController {
     addGoalsWithUndo(cardId: string, goals: readonly NewGoal[]): ActionResult;
     /** Creates the card that follows `cardId`. When the plan allows no further card, it replaces `cardId`. */
     startNextPeriod(cardId: string, options: NextCardOptions): NextPeriodResult;
-    start(): Unsubscribe;
 }
 
 export function createGoalController({ services, store, cardActions }: ControllerContext): GoalController {
@@ -82,5 +80,5 @@ export function createGoalController({ services, store, cardActions }: Controlle
         return { status: 'applied', cardId: document.card.id };
     }
 
-    return { addGoals, removeGoals, addGoalsWithUndo, startNextPeriod, start: () => () => undefined };
+    return { addGoals, removeGoals, addGoalsWithUndo, startNextPeriod };
 }

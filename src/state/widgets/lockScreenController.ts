@@ -7,10 +7,12 @@ import type { Scene } from '../../scene/types';
 import type { Unsubscribe } from '../../services/core';
 import type { CapturedImage } from '../../services/images';
 import type { LockScreenService } from '../../services/widgets';
+import { readValueIfValid } from '../../storage/keyValueStore';
 import { idSchema } from '../../storage/schemas';
 import { createVersionedFormat } from '../../storage/versionedFormat';
 import type { ControllerContext } from '../controllerContext';
 import { getCardScene } from '../images/getCardScene';
+import { createSerialQueue } from '../serialQueue';
 import { findLiveDocument } from './findLiveDocument';
 import { affectsWallpapers, getWallpaperRevision } from './wallpaperRevision';
 
@@ -47,10 +49,10 @@ export function createLockScreenController(
     lockScreen: LockScreenService,
 ): LockScreenController {
     const { system, installationStorage } = services;
-    const stored = lockScreenFormat.decode(installationStorage.read(SUBSCRIPTION_KEY) ?? '');
-    const state = createStore<LockScreenState>(() => ({ subscription: stored.status === 'ok' ? stored.value : null }));
+    const stored = readValueIfValid(installationStorage, SUBSCRIPTION_KEY, lockScreenFormat);
+    const state = createStore<LockScreenState>(() => ({ subscription: stored ?? null }));
+    const enqueueTask = createSerialQueue();
     let captureScene: CaptureScene | null = null;
-    let lastOperation: Promise<unknown> = Promise.resolve();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function saveSubscription(subscription: LockScreenSubscription | null): void {
@@ -63,12 +65,10 @@ export function createLockScreenController(
 
     /** Runs one operation at a time, so an older image never replaces a newer one. */
     function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result | 'failed'> {
-        const result = lastOperation.then(operation).catch((error: unknown) => {
+        return enqueueTask(operation).catch((error: unknown) => {
             system.logError('Setting the Lock Screen failed', error);
             return 'failed' as const;
         });
-        lastOperation = result;
-        return result;
     }
 
     function getRevision(document: CardDocument): string {

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Entitlement } from '../../domain/entitlement';
+import { type Entitlement, getLapseTime } from '../../domain/entitlement';
 import type { Timestamp } from '../../domain/types';
 import { formatPeriod } from '../../i18n/formatDate';
 import type { Unsubscribe } from '../../services/core';
@@ -22,11 +22,6 @@ export interface WidgetPublisher {
 }
 
 type EntitlementStore = Pick<StoreApi<{ entitlement: Entitlement }>, 'getState' | 'subscribe'>;
-
-/** Only a cancelled subscription has a known end: one that renews may have renewed while the app was closed. */
-function getLapseTime({ willRenew, expiresAt, checkedAt }: Entitlement): Timestamp | null {
-    return willRenew || expiresAt === null || expiresAt <= checkedAt ? null : expiresAt;
-}
 
 function createSnapshotQueue(host: WidgetHost): WriteQueue {
     return createWriteQueue({
