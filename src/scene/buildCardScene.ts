@@ -17,6 +17,8 @@ import type { Rectangle, Scene, Shape } from './types';
 /** Translated text. */
 export interface SceneLabels {
     progress: string;
+    /** The title leaves room for this, so that no tick changes the title's fit. */
+    longestProgress: string;
     /** Null when the image shows no date. */
     date: string | null;
     appName: string;
@@ -35,7 +37,14 @@ export function buildCardScene({ document, theme, photo, labels, target }: CardS
     const hasPhoto = photo !== null;
     const { canvas, header, grid, panel, footer } = getCardLayout(target, getHeaderRatio(hasPhoto));
     const progress = getProgress(document);
-    const headerOptions = { title, progressLabel: labels.progress, dateLabel: labels.date, progress, palette };
+    const headerOptions = {
+        title,
+        progressLabel: labels.progress,
+        longestProgressLabel: labels.longestProgress,
+        dateLabel: labels.date,
+        progress,
+        palette,
+    };
     const gridOptions = { cells: getGridCells(document), completeLines: progress.completeLines, palette };
     return {
         ...canvas,

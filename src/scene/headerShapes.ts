@@ -20,6 +20,7 @@ const PLATE_PADDING = 11;
 export interface HeaderOptions {
     title: string;
     progressLabel: string;
+    longestProgressLabel: string;
     dateLabel: string | null;
     progress: Progress;
     palette: Palette;
@@ -33,15 +34,15 @@ export function getHeaderRatio(hasPlate: boolean): number {
 }
 
 export function buildHeader(bounds: Rectangle, options: HeaderOptions): Shape[] {
-    const { title, progressLabel, dateLabel, progress, palette, hasPlate } = options;
+    const { title, progressLabel, longestProgressLabel, dateLabel, progress, palette, hasPlate } = options;
     const unit = bounds.width / REFERENCE_WIDTH;
     const content = hasPlate ? insetRectangle(bounds, PLATE_PADDING * unit) : bounds;
     const titleRow = { ...content, height: TITLE_ROW_HEIGHT * unit };
 
     const labels = dateLabel === null ? [progressLabel] : [dateLabel, progressLabel];
     const labelFontSize = Math.max(MIN_FONT_SIZE, LABEL_FONT_SIZE * unit);
-    // Rounding up keeps the title's box, and so its fit, the same when only the digits change.
-    const labelWidth = Math.ceil(Math.max(...labels.map((label) => measureText(label, BODY_FONT)))) * labelFontSize;
+    const labelWidth =
+        Math.max(measureText(longestProgressLabel, BODY_FONT), measureText(dateLabel ?? '', BODY_FONT)) * labelFontSize;
     const titleBox = { ...titleRow, width: titleRow.width - labelWidth - COLUMN_GAP * unit };
     const barBox = { ...content, y: content.y + content.height - BAR_HEIGHT * unit, height: BAR_HEIGHT * unit };
 

@@ -45,6 +45,7 @@ export function SyncScreen(): ReactElement {
     const headline = getHeadline(status);
     return (
         <Screen
+            isDialog
             header={<ScreenHeader title={translate('sync.title')} />}
             footer={problem?.isPaused ? undefined : <MainAction status={status} />}
         >

@@ -21,7 +21,7 @@ import { useCatalog } from './useCatalog';
 import type { RestorePurchase } from './useRestorePurchase';
 
 const MAX_FULL_NOTICE_FONT_SCALE = 1.2;
-const MIN_TABLET_HEIGHT = 1100;
+const MIN_TALL_WINDOW_HEIGHT = 1100;
 
 interface PlanOfferProps {
     tagline: string;
@@ -100,7 +100,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     );
 
     // A notice takes the feature list's space where it would otherwise cover the content.
-    const hasFeatureList = !notice || windowHeight >= MIN_TABLET_HEIGHT || (!selectedProduct && !isCompact);
+    const hasFeatureList = !notice || windowHeight >= MIN_TALL_WINDOW_HEIGHT || (!selectedProduct && !isCompact);
     return (
         <ProPage tagline={tagline} footer={footer} hasFeatureList={hasFeatureList}>
             {catalog === null && <PlanOptionsSkeleton />}

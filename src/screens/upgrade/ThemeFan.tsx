@@ -12,6 +12,7 @@ const GRID_WIDTH = 72;
 const FAN_WIDTH = 330;
 /** The height of everything else on Upgrade. */
 const RESERVED_HEIGHT = 760;
+const MAX_ZOOM = 1.8;
 
 /** In drawing order. `position` counts tiles from the centre. */
 const TILES = [
@@ -25,7 +26,7 @@ const TILES = [
 /** A decorative fan of cards in premium themes, as large as the window allows. */
 export function ThemeFan(): ReactElement {
     const { contentWidth, windowHeight } = useContentLayout();
-    const zoom = Math.min(contentWidth / FAN_WIDTH, (windowHeight - RESERVED_HEIGHT) / TILE_SIZE);
+    const zoom = Math.min(MAX_ZOOM, contentWidth / FAN_WIDTH, (windowHeight - RESERVED_HEIGHT) / TILE_SIZE);
     const side = TILE_SIZE * zoom;
     const tileSize = { width: side, height: side, borderRadius: side * 0.23 };
     return (

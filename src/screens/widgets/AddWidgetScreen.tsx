@@ -24,6 +24,7 @@ export function AddWidgetScreen(): ReactElement {
     const [location, setLocation] = useState<WidgetLocation>('home');
     return (
         <Screen
+            isDialog
             header={<ScreenHeader title={translate('widgets.adding.title')} />}
             footer={widgetHost?.requestWidget && <AddButtons requestWidget={widgetHost.requestWidget} />}
         >

@@ -28,13 +28,13 @@ export function LockScreenGuide({ lockScreen, cardId }: LockScreenGuideProps): R
     const header = <ScreenHeader title={translate('widgets.guide.title')} />;
     if (!card) {
         return (
-            <Screen header={header}>
+            <Screen isDialog header={header}>
                 <NoCardMessage />
             </Screen>
         );
     }
     return (
-        <Screen header={header}>
+        <Screen isDialog header={header}>
             <GuideIntro message={translate('widgets.lockScreen.intro', { title: card.title })} />
             <RowGroup>
                 <LockScreenRows lockScreen={lockScreen} cardId={card.id} />

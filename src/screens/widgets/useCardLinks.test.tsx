@@ -28,6 +28,22 @@ describe('a card link', () => {
         expect(queryList()).toBeOnTheScreen();
     });
 
+    it('is not opened again after recovery from a render error', async () => {
+        const services = createFakeServices();
+        services.links.initialUrl = cardUrl;
+        await renderApp({ services, documents: [document] });
+        const logToConsole = jest.spyOn(console, 'error').mockImplementation(() => {});
+        services.system.getScreenMetrics = () => {
+            throw new Error('The screen is unavailable');
+        };
+        await pressButton('Wallpaper');
+        logToConsole.mockRestore();
+
+        await pressButton('Back to my cards');
+
+        expect(queryList()).toBeOnTheScreen();
+    });
+
     it('replaces the open screens, with Back leading to the list', async () => {
         const { services } = await renderApp({ documents: [document] });
         await pressButton('Settings');

@@ -1,11 +1,17 @@
 import { CommonActions, type NavigationAction, type NavigationState } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 
-import { useAppStore, useServices } from '../../hooks/appContext';
+import { AppContext, useAppStore, useServices } from '../../hooks/appContext';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { parseCardUrl } from '../../state/widgets/cardLink';
 import { findLiveDocument } from '../../state/widgets/findLiveDocument';
+
+/**
+ * Holds the context value of each mounted App that has opened its launch URL. Recovery from a render error keeps that
+ * value and must not reopen the card that failed. A new Android activity has the same store, but a new value and URL.
+ */
+const launchedApps = new WeakSet<object>();
 
 /** Leaves the list and, above it, the card with `cardId`. A screen that is already open keeps its state. */
 function createResetAction({ routes }: NavigationState, cardId: string | null): NavigationAction {
@@ -22,6 +28,7 @@ export function useCardLinks(): void {
     const navigation = useAppNavigation();
     const store = useAppStore();
     const { links, system } = useServices();
+    const appContext = useContext(AppContext);
 
     useEffect(() => {
         function openUrl(url: string | null): void {
@@ -32,10 +39,13 @@ export function useCardLinks(): void {
             if (!isFound) store.showToast({ message: translate('widgets.link.notFound') });
         }
 
-        links
-            .getInitialUrl()
-            .then(openUrl)
-            .catch((error: unknown) => system.logError('Opening the initial URL failed', error));
+        if (appContext && !launchedApps.has(appContext)) {
+            launchedApps.add(appContext);
+            links
+                .getInitialUrl()
+                .then(openUrl)
+                .catch((error: unknown) => system.logError('Opening the initial URL failed', error));
+        }
         return links.subscribeToUrls(openUrl);
-    }, [links, navigation, store, system]);
+    }, [appContext, links, navigation, store, system]);
 }

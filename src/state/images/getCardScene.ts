@@ -21,8 +21,15 @@ export function getStyledCardScene(
     target: SceneTarget,
     locale: string,
 ): Scene {
+    const progress = getProgress(document);
     const labels = {
-        progress: formatProgressLine(getProgress(document)),
+        progress: formatProgressLine(progress),
+        longestProgress: formatProgressLine({
+            ...progress,
+            doneCount: progress.totalCount,
+            toBingo: document.card.size,
+            isBlackout: false,
+        }),
         date: formatDateLabel(document.card, target, locale),
         appName: translate('common.appName'),
     };
