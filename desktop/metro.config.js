@@ -1,9 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-// Cargo writes thousands of files there while Metro is running.
-config.resolver.blockList = [config.resolver.blockList, /src-tauri\/target/].flat();
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

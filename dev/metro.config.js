@@ -1,11 +1,3 @@
-const path = require('node:path');
+const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const { getDefaultConfig } = require('expo/metro-config');
-
-const productionConfig = require('../metro.config');
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

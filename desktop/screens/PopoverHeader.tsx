@@ -32,7 +32,7 @@ export function PopoverHeader({ document }: { document: CardDocument }): ReactEl
     const actions = [
         ...(isEditable && hasEmptyCells ? fillActions : []),
         { label: translate('desktop.menu.saveImage'), onPress: () => navigation.navigate('Share', { cardId }) },
-        ...useCardMenuActions(document),
+        ...useCardMenuActions(document.card),
     ];
     return (
         <View style={styles.header}>

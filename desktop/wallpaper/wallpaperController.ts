@@ -5,6 +5,8 @@ import type { Unsubscribe } from '../../src/services/core';
 import type { Services } from '../../src/services/services';
 import type { CoreStore } from '../../src/state/coreStore';
 import { getCardScene } from '../../src/state/images/getCardScene';
+import { createSerialQueue } from '../../src/state/serialQueue';
+import { readValueIfValid } from '../../src/storage/keyValueStore';
 import { getSelectedDocument, subscribeToSelectedCard } from '../selectedCard';
 import { WallpaperError, type WallpaperErrorCode, type WallpaperService } from './wallpaperService';
 import { WALLPAPER_SETTINGS_KEY, wallpaperSettingsFormat } from './wallpaperSettings';
@@ -34,15 +36,15 @@ export function createWallpaperController(
     store: CoreStore,
     service: WallpaperService,
 ): WallpaperController {
-    const settings = wallpaperSettingsFormat.decode(installationStorage.read(WALLPAPER_SETTINGS_KEY) ?? '');
+    const settings = readValueIfValid(installationStorage, WALLPAPER_SETTINGS_KEY, wallpaperSettingsFormat);
     const state = createStore<WallpaperState>(() => ({
-        isAutoUpdateEnabled: settings.status === 'ok' && settings.value.isAutoUpdateEnabled,
+        isAutoUpdateEnabled: settings?.isAutoUpdateEnabled ?? false,
         isBusy: false,
         problem: null,
     }));
     /** Identifies the content of the last attempt, so that an unchanged or failing image is not set repeatedly. */
     let lastContentKey: string | null = null;
-    let lastUpdate = Promise.resolve();
+    const enqueueTask = createSerialQueue();
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     async function updateWallpaper(isForced: boolean): Promise<void> {
@@ -60,13 +62,10 @@ export function createWallpaperController(
     }
 
     function enqueueUpdate(isForced: boolean): Promise<void> {
-        lastUpdate = lastUpdate
-            .then(() => updateWallpaper(isForced))
-            .catch((error: unknown) => {
-                system.logError('Updating the wallpaper failed', error);
-                state.setState({ problem: error instanceof WallpaperError ? error.code : 'failed' });
-            });
-        return lastUpdate;
+        return enqueueTask(() => updateWallpaper(isForced)).catch((error: unknown) => {
+            system.logError('Updating the wallpaper failed', error);
+            state.setState({ problem: error instanceof WallpaperError ? error.code : 'failed' });
+        });
     }
 
     function scheduleUpdate(): void {

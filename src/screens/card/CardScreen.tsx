@@ -49,7 +49,7 @@ const CardPage = memo(function CardPage({ card }: { card: Card }): ReactElement 
 
 function CardMenuButton({ card }: { card: Card }): ReactElement {
     const showMenu = useActionMenu();
-    const actions = useCardMenuActions({ card });
+    const actions = useCardMenuActions(card);
     return <CircleButton icon={Ellipsis} label={translate('card.menu.open')} onPress={() => showMenu({ actions })} />;
 }
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import type { CardDocument } from '../../domain/types';
+import type { Card } from '../../domain/types';
 import { useAppStore } from '../../hooks/appContext';
 import { type MenuAction, useActionMenu } from '../../hooks/useActionMenu';
 import { useIsAllowed } from '../../hooks/usePlanAccess';
@@ -8,7 +8,7 @@ import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** Returns the actions of a card's menu that apply to it under the current plan. */
-export function useCardMenuActions({ card }: Pick<CardDocument, 'card'>): MenuAction[] {
+export function useCardMenuActions(card: Card): MenuAction[] {
     const { id: cardId, title } = card;
     const navigation = useAppNavigation();
     const showMenu = useActionMenu();
