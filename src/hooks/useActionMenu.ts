@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isDarkPalette } from '../domain/color';
 import { translate } from '../i18n/translate';
+import { useContentLayout } from '../responsive/useContentLayout';
 import { useColors, usePalette } from '../theme/ThemeScope';
 import { radii, sizes, spacing, typography } from '../theme/tokens';
 
@@ -27,6 +28,7 @@ export function useActionMenu(): (menu: ActionMenu) => void {
     const colors = useColors();
     const palette = usePalette();
     const insets = useSafeAreaInsets();
+    const { windowHeight } = useContentLayout();
     const [choice, setChoice] = useState<{ action: MenuAction | undefined }>();
 
     // The library reports the choice before it has rendered as closed, and drops a menu that is opened until then.
@@ -49,8 +51,12 @@ export function useActionMenu(): (menu: ActionMenu) => void {
                 containerStyle: {
                     width: '100%',
                     maxWidth: sizes.maxContentWidth,
+                    maxHeight: windowHeight - insets.top,
                     alignSelf: 'center',
-                    backgroundColor: colors.sheet,
+                    backgroundColor: colors.surface,
+                    borderColor: colors.border,
+                    borderWidth: 1,
+                    borderBottomWidth: 0,
                     borderTopLeftRadius: radii.sheet,
                     borderTopRightRadius: radii.sheet,
                     paddingTop: spacing.md,
@@ -59,9 +65,8 @@ export function useActionMenu(): (menu: ActionMenu) => void {
                 },
                 textStyle: { ...typography.bodyStrong, color: colors.text },
                 // Not Fredoka, because a title can quote the user's text.
-                titleTextStyle: { ...typography.button, fontSize: 20, lineHeight: 26, color: colors.text },
+                titleTextStyle: { ...typography.button, fontSize: 19, lineHeight: 24, color: colors.text },
                 messageTextStyle: { ...typography.small, color: colors.textSecondary },
-                separatorStyle: { backgroundColor: colors.border },
             },
             (index) => setChoice({ action: actions[index ?? actions.length] }),
         );

@@ -31,10 +31,7 @@ export function getContentLayout(windowWidth: number, windowHeight: number): Con
     };
 }
 
-export function selectBySize<Values extends Record<SizeClass, unknown>>(
-    layout: ContentLayout,
-    values: Values,
-): Values[SizeClass] {
+export function selectBySize<Value>(layout: ContentLayout, values: Record<SizeClass, Value>): Value {
     if (layout.isTablet) return values.tablet;
     return layout.isCompact ? values.compact : values.regular;
 }

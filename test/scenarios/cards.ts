@@ -34,6 +34,13 @@ export const cardScenarios: Scenario[] = [
     { name: 'cards-empty', open: (page) => page.getByText('Make your first card').waitFor() },
     { name: 'cards-list', query: DEMO, open: (page) => page.getByText('Winter list').waitFor() },
     { name: 'cards-list-long-text', query: LONG_TEXT, open: (page) => page.getByText('7/25').waitFor() },
+    {
+        name: 'cards-list-new-card',
+        async open(page) {
+            await createEmptyCard(page);
+            await clickButton(page, 'Back');
+        },
+    },
     { name: 'cards-list-read-only', query: 'fixture=demo', open: (page) => page.getByText('Winter list').waitFor() },
     {
         name: 'cards-damaged-card',
@@ -135,6 +142,7 @@ export const cardScenarios: Scenario[] = [
         async open(page) {
             await createEmptyCard(page);
             await page.evaluate(() => {
+                // eslint-disable-next-line no-extend-native -- makes the next screen throw while it renders
                 Number.prototype.toLocaleString = () => {
                     throw new RangeError('The locale is invalid');
                 };

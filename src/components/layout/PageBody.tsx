@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { spacing } from '../../theme/tokens';
+import { PinnedBar } from './PinnedBar';
 import { ScrollBody } from './ScrollBody';
 import { ToastHost } from './ToastHost';
 
@@ -31,7 +32,7 @@ export function PageBody({ children, footer, isScrollable = true, submitCount = 
                 <View style={styles.fill}>{children}</View>
             )}
             <ToastHost paddingBottom={contentPadding} />
-            {hasFooter && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+            {hasFooter && <PinnedBar style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</PinnedBar>}
         </>
     );
 }

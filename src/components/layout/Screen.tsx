@@ -9,6 +9,7 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { GlowBackground } from '../atoms/GlowBackground';
 import { ThemedStatusBar } from '../atoms/ThemedStatusBar';
 import { PageBody, type PageBodyProps } from './PageBody';
+import { PinnedBar } from './PinnedBar';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
 const MAX_DIALOG_HEIGHT = 740;
@@ -38,7 +39,7 @@ export function Screen({ header, overlay, isDialog = false, ...bodyProps }: Scre
             <GlowBackground />
             <KeyboardAvoidingView behavior='padding' enabled={isFocused} style={[styles.frame, { paddingTop }]}>
                 <View style={[styles.column, columnStyle]}>
-                    <View style={styles.header}>{header}</View>
+                    <PinnedBar style={styles.header}>{header}</PinnedBar>
                     <SaveFailureNotice />
                     <PageBody {...bodyProps} />
                 </View>

@@ -21,6 +21,7 @@ export function ScrollBody({ submitCount, paddingBottom, hasFooter, children }: 
     const scrollOffset = useRef(0);
     const [viewportHeight, setViewportHeight] = useState(0);
     const [contentHeight, setContentHeight] = useState(0);
+    const [isScrolled, setScrolled] = useState(false);
     const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + spacing.sm;
 
     const revealView = useCallback(
@@ -35,14 +36,21 @@ export function ScrollBody({ submitCount, paddingBottom, hasFooter, children }: 
         [viewportHeight],
     );
     const context = useMemo(() => ({ revealView, submitCount }), [revealView, submitCount]);
+    const divider = <View style={[styles.divider, { backgroundColor: colors.border }]} />;
+
+    function trackScroll(offset: number): void {
+        scrollOffset.current = offset;
+        setScrolled(offset > spacing.sm);
+    }
 
     return (
         <>
+            {isScrolled && divider}
             <ScrollView
                 ref={scrollViewRef}
                 keyboardShouldPersistTaps='handled'
                 scrollEventThrottle={16}
-                onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+                onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
                 onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
                 onContentSizeChange={(_width, height) => setContentHeight(height)}
                 contentContainerStyle={styles.container}
@@ -51,7 +59,7 @@ export function ScrollBody({ submitCount, paddingBottom, hasFooter, children }: 
                     <ScrollBodyContext value={context}>{children}</ScrollBodyContext>
                 </View>
             </ScrollView>
-            {hasFooter && isOverflowing && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+            {hasFooter && isOverflowing && divider}
         </>
     );
 }

@@ -15,6 +15,7 @@ import { LiveText } from '../atoms/LiveText';
 import { ThemedStatusBar } from '../atoms/ThemedStatusBar';
 import { CircleButton } from '../molecules/CircleButton';
 import { PageBody, type PageBodyProps } from './PageBody';
+import { PinnedBar } from './PinnedBar';
 
 const DRAG_THRESHOLD = 8;
 const DISMISS_DISTANCE = 90;
@@ -72,7 +73,7 @@ export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: S
                     <GestureDetector gesture={drag}>
                         <View collapsable={false}>
                             <View style={[styles.handle, { backgroundColor: colors.track }]} />
-                            <View style={styles.header}>
+                            <PinnedBar style={styles.header}>
                                 <View style={styles.titles}>
                                     <AppText role='heading' variant='heading'>
                                         {title}
@@ -84,7 +85,7 @@ export function Sheet({ title, subtitle, isFullHeight = false, ...bodyProps }: S
                                     )}
                                 </View>
                                 <CircleButton icon={X} label={translate('common.close')} onPress={dismissSheet} />
-                            </View>
+                            </PinnedBar>
                         </View>
                     </GestureDetector>
                     <PageBody {...bodyProps} />

@@ -33,7 +33,7 @@ export function CardList({ onOpen }: { onOpen(cardId: string): void }): ReactEle
             contentContainerStyle={[styles.content, { paddingBottom }]}
             ListHeaderComponent={UnreadableDataNotices}
             renderItem={({ item: card }) => {
-                const row = <CardListItem card={card} onOpen={onOpen} />;
+                const row = <CardListItem card={card} isOnlyCard={cards.length === 1} onOpen={onOpen} />;
                 return (
                     <View style={styles.row}>
                         {card === firstEndedCard ? (

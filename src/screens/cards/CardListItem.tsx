@@ -18,46 +18,25 @@ import { useCardTheme, useIsAllowed } from '../../hooks/usePlanAccess';
 import { formatDate, formatTimeLeft } from '../../i18n/formatDate';
 import { formatBingoStatus, formatFraction } from '../../i18n/formatProgress';
 import { translate } from '../../i18n/translate';
-import { selectBySize } from '../../responsive/contentLayout';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import { ThemeScope, useColors, usePalette } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
-
-const PHONE_METRICS = {
-    padding: spacing.lg,
-    lineGap: 5,
-    pillHeight: 6,
-    title: 'subheading',
-    details: 'caption',
-    progress: 'captionStrong',
-} as const;
-
-const METRICS = {
-    compact: { ...PHONE_METRICS, gridWidth: 64 },
-    regular: { ...PHONE_METRICS, gridWidth: 84 },
-    tablet: {
-        padding: spacing.xl,
-        lineGap: spacing.md,
-        pillHeight: 10,
-        title: 'title',
-        details: 'body',
-        progress: 'bodyStrong',
-        gridWidth: 164,
-    },
-} as const;
+import { getItemMetrics } from './getItemMetrics';
 
 interface CardListItemProps {
     card: Card;
+    /** The list's only card, which is drawn large where the screen has the height. */
+    isOnlyCard: boolean;
     onOpen(cardId: string): void;
 }
 
 /** A card's row, in the card's own theme. */
-export const CardListItem = memo(function CardListItem({ card, onOpen }: CardListItemProps): ReactElement {
+export const CardListItem = memo(function CardListItem({ card, ...summaryProps }: CardListItemProps): ReactElement {
     // Deferred, so that the row under an open card renders after the frame of a tick.
     const document = useDeferredValue(useCardDocument(card.id));
     return (
         <ThemeScope theme={useCardTheme(card)}>
-            {document?.card.deletedAt === null && <CardSummary document={document} onOpen={onOpen} />}
+            {document?.card.deletedAt === null && <CardSummary document={document} {...summaryProps} />}
         </ThemeScope>
     );
 });
@@ -69,15 +48,17 @@ function formatDetails(card: Card, today: CalendarDate, locale: string): string 
     return [translate(`card.period.types.${card.periodType}`), `${card.size}×${card.size}`, timeLeft].join(' · ');
 }
 
-interface CardSummaryProps extends Pick<CardListItemProps, 'onOpen'> {
+interface CardSummaryProps extends Omit<CardListItemProps, 'card'> {
     document: CardDocument;
 }
 
-const CardSummary = memo(function CardSummary({ document, onOpen }: CardSummaryProps): ReactElement {
+const CardSummary = memo(function CardSummary({ document, isOnlyCard, onOpen }: CardSummaryProps): ReactElement {
     const { card } = document;
     const colors = useColors();
     const palette = usePalette();
-    const metrics = selectBySize(useContentLayout(), METRICS);
+    const layout = useContentLayout();
+    const isFeatured = isOnlyCard && !layout.isCompact;
+    const metrics = getItemMetrics(layout, isFeatured);
     const today = useAppState((state) => state.today);
     const locale = useAppState((state) => state.locale);
     const isEditable = useIsAllowed({ type: 'editCard', cardId: card.id });
@@ -93,6 +74,7 @@ const CardSummary = memo(function CardSummary({ document, onOpen }: CardSummaryP
             onPress={() => onOpen(card.id)}
             style={[
                 styles.item,
+                isFeatured && styles.featuredItem,
                 {
                     gap: metrics.padding,
                     padding: metrics.padding,
@@ -134,7 +116,8 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         borderWidth: 1,
     },
-    summary: { flex: 1 },
+    featuredItem: { flexDirection: 'column' },
+    summary: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center' },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
     title: { flexShrink: 1 },
     lock: { flexShrink: 0 },

@@ -42,6 +42,6 @@ export function LongGoalFields({ list }: { list: PastedList }): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-    field: { height: 96 },
+    field: { minHeight: 96 },
     button: { alignSelf: 'flex-start', paddingHorizontal: spacing.xs, marginBottom: -spacing.sm },
 });

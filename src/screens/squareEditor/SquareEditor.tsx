@@ -133,7 +133,7 @@ export function SquareEditor({ cell, nextEmptyCell, onMove }: SquareEditorProps)
 
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', gap: 10 },
-    button: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1 },
     goal: { fontFamily: 'Inter-SemiBold', fontSize: 17 },
     clearButton: { marginVertical: -8 },
 });
