@@ -2,7 +2,10 @@ import { test } from '@playwright/test';
 
 import { loadScenarios, openScenario } from '../scenarios/runScenario';
 
-/** Imitates the phone's text size setting, which react-native-web lacks, except in drawings. Runs in the page. */
+/**
+ * Imitates the phone's text size setting, which react-native-web lacks. Runs in the page and skips drawings.
+ * It ignores `maxFontSizeMultiplier`, so headers and footers are larger than on a phone.
+ */
 function scaleText(fontScale: number) {
     const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, textarea, input')].filter(
         (element) => !element.parentElement.closest('[aria-hidden="true"]'),
