@@ -56,7 +56,13 @@ export function ThemePicker({ layout, selectedThemeId, onSelect }: ThemePickerPr
     );
     if (layout === 'grid') return options;
     return (
-        <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+        <ScrollView
+            ref={scrollViewRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.scrollContent}
+        >
             {options}
         </ScrollView>
     );
@@ -126,7 +132,15 @@ const ThemeTile = memo(function ThemeTile({ theme, side }: { theme: Theme; side:
 const styles = StyleSheet.create({
     // The row runs under the screen's gutters.
     scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-    row: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: 2 },
+    scrollContent: { flexGrow: 1 },
+    row: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        justifyContent: 'space-between',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.md,
+        paddingTop: 2,
+    },
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
     gridCell: { width: '33.33%', alignItems: 'center' },
     option: { alignItems: 'center', gap: 2, borderRadius: radii.input },

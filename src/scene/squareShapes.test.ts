@@ -1,6 +1,6 @@
 import { buildDocument } from '../../test/buildDocument';
-import { LONG_GOALS } from '../../test/sampleGoals';
 import { MIN_TEXT_CONTRAST } from '../../test/contrast';
+import { LONG_GOALS } from '../../test/sampleGoals';
 import { getContrastRatio, mixColors } from '../domain/color';
 import { getGridCells } from '../domain/grid';
 import { getLines } from '../domain/progress';

@@ -21,12 +21,13 @@ import { useServices } from '../../hooks/appContext';
 import { formatProgressLine } from '../../i18n/formatProgress';
 import { translate } from '../../i18n/translate';
 import type { ScreenProps } from '../../navigation/types';
+import { selectBySize } from '../../responsive/contentLayout';
 import { useContentLayout } from '../../responsive/useContentLayout';
 import { useColors } from '../../theme/ThemeScope';
 import { radii, spacing } from '../../theme/tokens';
 import { useCardShare } from './useCardShare';
 
-const MAX_PREVIEW_HEIGHT_RATIO = 0.55;
+const MAX_PREVIEW_HEIGHT_RATIOS = { compact: 0.55, regular: 0.55, tablet: 0.68 };
 
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
     return <CardScope cardId={route.params.cardId}>{(document) => <SharePage document={document} />}</CardScope>;
@@ -34,10 +35,11 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
 
 function SharePage({ document }: { document: CardDocument }): ReactElement {
     const colors = useColors();
-    const { contentWidth, windowHeight } = useContentLayout();
+    const layout = useContentLayout();
     const scene = useCardScene(document, 'share');
     const { photoUri, isUnavailable, onPhotoError } = useScenePhoto(scene);
-    const width = Math.min(contentWidth, (windowHeight * MAX_PREVIEW_HEIGHT_RATIO * scene.width) / scene.height);
+    const maxHeight = layout.windowHeight * selectBySize(layout, MAX_PREVIEW_HEIGHT_RATIOS);
+    const width = Math.min(layout.contentWidth, (maxHeight * scene.width) / scene.height);
     const progress = formatProgressLine(getProgress(document));
     return (
         <Screen

@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { Button } from '../../components/molecules/Button';
@@ -20,7 +20,6 @@ import { useBillingState } from './useBillingState';
 import { useCatalog } from './useCatalog';
 import type { RestorePurchase } from './useRestorePurchase';
 
-const MAX_FULL_NOTICE_FONT_SCALE = 1.2;
 const MIN_TALL_WINDOW_HEIGHT = 1100;
 
 interface PlanOfferProps {
@@ -34,14 +33,11 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
     const { operation, hasPendingPurchase, needsConnection } = useBillingState();
     const { catalog, reloadCatalog } = useCatalog();
     const { isCompact, windowHeight } = useContentLayout();
-    const { fontScale } = useWindowDimensions();
     const [selectedProductId, setSelectedProductId] = useState<string>();
     const [hasPurchaseFailed, setPurchaseFailed] = useState(false);
     const products = catalog?.status === 'ready' ? catalog.products : [];
     const selectedProduct = products.find(({ id }) => id === selectedProductId) ?? products[0];
     const notice = getNotice();
-    // With large text on a small screen, a whole notice would leave no space for the plans.
-    const isNoticeTitleOnly = products.length > 0 && isCompact && fontScale > MAX_FULL_NOTICE_FONT_SCALE;
 
     function getNotice(): BillingNotice | null {
         if (hasPurchaseFailed) return getBillingNotice('purchaseFailed');
@@ -79,7 +75,7 @@ export function PlanOffer({ tagline, restorePurchase }: PlanOfferProps): ReactEl
         <>
             {notice && (
                 <View style={styles.notice}>
-                    {isNoticeTitleOnly ? <Notice tone={notice.tone} message={notice.title} /> : <Notice {...notice} />}
+                    <Notice {...notice} />
                 </View>
             )}
             {selectedProduct ? (

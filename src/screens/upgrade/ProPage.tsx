@@ -3,7 +3,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Layers from 'lucide-react-native/icons/layers';
 import Palette from 'lucide-react-native/icons/palette';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
 import { IconTile } from '../../components/atoms/IconTile';
@@ -16,6 +16,7 @@ import { ThemeFan } from './ThemeFan';
 
 /** In a shorter window the artwork would push a plan out of sight. */
 const MIN_ARTWORK_WINDOW_HEIGHT = 810;
+const MAX_PINNED_FOOTER_FONT_SCALE = 1.15;
 
 const FEATURES = [
     { name: 'cards', icon: Layers },
@@ -33,10 +34,13 @@ interface ProPageProps extends PropsWithChildren {
 /** The frame that every state of Upgrade shares: the title and what Pro includes. */
 export function ProPage({ tagline, footer, hasFeatureList = true, children }: ProPageProps): ReactElement {
     const { isCompact, windowHeight } = useContentLayout();
+    const { fontScale } = useWindowDimensions();
+    // With large text on a small screen, a pinned footer would leave no space for the plans.
+    const isFooterPinned = !isCompact || fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
     const hasArtwork = windowHeight >= MIN_ARTWORK_WINDOW_HEIGHT;
     const header = <ScreenHeader leading='close' title={hasArtwork ? undefined : translate('pro.title')} />;
     return (
-        <Screen header={header} footer={footer}>
+        <Screen header={header} footer={isFooterPinned && footer}>
             <View style={styles.content}>
                 {!isCompact && (
                     <View>
@@ -56,6 +60,7 @@ export function ProPage({ tagline, footer, hasFeatureList = true, children }: Pr
                 {hasFeatureList && <FeatureList isCompact={isCompact} />}
                 {children}
             </View>
+            {!isFooterPinned && <View style={styles.footer}>{footer}</View>}
         </Screen>
     );
 }
@@ -77,6 +82,7 @@ function FeatureList({ isCompact }: { isCompact: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+    footer: { gap: spacing.xs },
     title: { marginTop: spacing.md },
     features: { alignSelf: 'center', maxWidth: '100%' },
     feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -27,10 +27,6 @@ export function LockScreenRows({ lockScreen, cardId, needsPro }: LockScreenRowsP
     const [request, setRequest] = useState<{ keepsUpdated: boolean } | null>(null);
     const [failure, setFailure] = useState<string>();
     const isFollowed = followedId === cardId;
-    const setOnce = (): void => void setWallpaper(isFollowed);
-    const startUpdates = (): void => void setWallpaper(true);
-    const upgradeThenSet = useUpgradeContinuation(setOnce);
-    const upgradeThenStartUpdates = useUpgradeContinuation(startUpdates);
 
     async function setWallpaper(keepsUpdated: boolean): Promise<void> {
         setRequest({ keepsUpdated });
@@ -41,6 +37,11 @@ export function LockScreenRows({ lockScreen, cardId, needsPro }: LockScreenRowsP
             message: translate(result === 'set' ? 'widgets.lockScreen.setDone' : 'widgets.lockScreen.notSet'),
         });
     }
+
+    const setOnce = (): void => void setWallpaper(isFollowed);
+    const startUpdates = (): void => void setWallpaper(true);
+    const upgradeThenSet = useUpgradeContinuation(setOnce);
+    const upgradeThenStartUpdates = useUpgradeContinuation(startUpdates);
 
     function changeUpdates(isOn: boolean): void {
         if (!isOn) lockScreen.stopUpdates();
