@@ -48,6 +48,8 @@ export function ScrollBody({ submitCount, paddingBottom, hasFooter, children }: 
             {isScrolled && divider}
             <ScrollView
                 ref={scrollViewRef}
+                // Lets the desktop's arrow keys scroll content that has no control in it.
+                tabIndex={isOverflowing ? 0 : undefined}
                 keyboardShouldPersistTaps='handled'
                 scrollEventThrottle={16}
                 onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}

@@ -30,6 +30,7 @@ export function ToastHost({ paddingBottom }: { paddingBottom: number }): ReactEl
     return <View style={[styles.host, { paddingBottom }]}>{toast && isFocused && <ToastView toast={toast} />}</View>;
 }
 
+/** Only the action takes touches, so that the squares under the toast stay usable. */
 function ToastView({ toast }: { toast: Toast }): ReactElement {
     const { dismissToast } = useAppStore();
     const colors = useColors();
@@ -42,10 +43,16 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
     }
 
     return (
-        <Animated.View entering={FadeIn.duration(160)} style={[styles.toast, { backgroundColor: colors.text }]}>
-            <AppText role='status' variant='smallStrong' color='background' style={styles.message}>
-                {message}
-            </AppText>
+        <Animated.View
+            entering={FadeIn.duration(160)}
+            pointerEvents='box-none'
+            style={[styles.toast, { backgroundColor: colors.text }]}
+        >
+            <View style={styles.message}>
+                <AppText role='status' variant='smallStrong' color='background'>
+                    {message}
+                </AppText>
+            </View>
             {action && (
                 <ScalePressable onPress={runAction} style={styles.action}>
                     <AppText variant='smallStrong' color='background' style={styles.actionLabel}>
@@ -59,15 +66,22 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 
 const styles = StyleSheet.create({
     // The host covers the space that the toast can take, because Android delivers no touch outside a view's bounds.
-    host: { height: HOST_HEIGHT, marginTop: -HOST_HEIGHT, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    host: {
+        height: HOST_HEIGHT,
+        marginTop: -HOST_HEIGHT,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        paddingHorizontal: spacing.lg,
+        pointerEvents: 'box-none',
+    },
     toast: {
         flexDirection: 'row',
         alignItems: 'center',
-        marginHorizontal: spacing.lg,
+        maxWidth: '100%',
         borderRadius: radii.input,
         boxShadow: '0 6px 20px #00000040',
     },
-    message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+    message: { flexShrink: 1, pointerEvents: 'none', paddingHorizontal: spacing.lg, paddingVertical: 14 },
     action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
     actionLabel: { fontFamily: 'Inter-Bold', textDecorationLine: 'underline' },
 });

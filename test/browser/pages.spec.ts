@@ -40,3 +40,14 @@ test('a confirmation opens from a menu', async ({ page }) => {
     await chooseMenuAction(page, 'Delete');
     await expect(page.getByRole('button', { name: 'Make your first card' })).toBeVisible();
 });
+
+test('a tap on the message of a toast reaches the square under it', async ({ page }) => {
+    await page.goto('/?fixture=demo');
+    await openFirstCard(page);
+    await page.getByRole('checkbox', { name: 'Row 1, column 1:' }).click();
+    const message = await page.getByText('Marked as not done').boundingBox();
+    const square = page.getByRole('checkbox', { name: 'Row 5, column 3:' });
+    const { x, width } = await square.boundingBox();
+    await page.mouse.click(x + width / 2, message.y);
+    await expect(square).toBeChecked();
+});
