@@ -1,9 +1,9 @@
 import { expect, type Page, test } from '@playwright/test';
 
 import { getContrastRatio } from '../../src/domain/color';
-import { MIN_TEXT_CONTRAST } from '../contrast';
 import { THEMES } from '../../src/domain/themes';
 import { buildDocument } from '../buildDocument';
+import { MIN_TEXT_CONTRAST } from '../contrast';
 import { SAMPLE_GOALS } from '../sampleGoals';
 import { clickButton, openFirstCard } from '../scenarios/scenario';
 import { createPhoto, pickPhoto } from './photos';
