@@ -1,45 +1,53 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TICK_DURATION_MS } from '../../animations/durations';
+import { useRevealProgress } from '../../animations/useRevealProgress';
 import type { GridCell } from '../../domain/grid';
 import type { CardDocument } from '../../domain/types';
 import { formatCellLabel } from '../../i18n/formatCell';
 import { getCellOrigin } from '../../scene/gridGeometry';
 import { GridLayout, type SquareLayout } from './GridLayout';
 import { SquareButton } from './SquareButton';
-import { SquareFace } from './SquareFace';
+import { SquareLayers } from './SquareFace';
 
 /** Both callbacks must keep their identity between renders, or every square renders again on a tick. */
-interface SquareCallbacks {
+interface SquareBehavior {
+    /** False when `onToggle` will refuse, so that a tap draws no ink. */
+    isEditable: boolean;
     onToggle(cell: GridCell): void;
     onEdit(cell: GridCell): void;
 }
 
-interface CardGridProps extends SquareCallbacks {
+interface CardGridProps extends SquareBehavior {
     document: CardDocument;
     width: number;
 }
 
 /** The interactive grid: a tap toggles a goal or edits an empty square, and a long press edits. */
-export function CardGrid({ document, width, onToggle, onEdit }: CardGridProps): ReactElement {
+export function CardGrid({ document, width, ...behavior }: CardGridProps): ReactElement {
     return (
         <GridLayout
             document={document}
             width={width}
-            renderSquare={(layout) => (
-                <GridSquare key={layout.cell.square.id} {...layout} onToggle={onToggle} onEdit={onEdit} />
-            )}
+            renderSquare={(layout) => <GridSquare key={layout.cell.square.id} {...layout} {...behavior} />}
         />
     );
 }
 
-type GridSquareProps = SquareLayout & SquareCallbacks;
+type GridSquareProps = SquareLayout & SquareBehavior;
 
-const GridSquare = memo(function GridSquare({ onToggle, onEdit, ...layout }: GridSquareProps): ReactElement {
+const GridSquare = memo(function GridSquare({
+    isEditable,
+    onToggle,
+    onEdit,
+    ...layout
+}: GridSquareProps): ReactElement {
     const { cell, geometry } = layout;
     const { x, y } = getCellOrigin(geometry, cell.index);
     const style = [styles.square, { left: x, top: y, borderRadius: geometry.cornerRadius }];
-    const face = <SquareFace {...layout} />;
+    const inkProgress = useRevealProgress(cell.isDone, TICK_DURATION_MS);
+    const face = <SquareLayers {...layout} inkProgress={inkProgress} />;
     if (cell.isFree) {
         return (
             <View
@@ -57,6 +65,7 @@ const GridSquare = memo(function GridSquare({ onToggle, onEdit, ...layout }: Gri
     return (
         <SquareButton
             cell={cell}
+            inkProgress={isEditable && !cell.isEmpty ? inkProgress : null}
             style={style}
             onPress={() => (cell.isEmpty ? onEdit(cell) : onToggle(cell))}
             onLongPress={() => onEdit(cell)}
@@ -74,6 +83,7 @@ function arePropsEqual(previous: GridSquareProps, next: GridSquareProps): boolea
         previous.cell.isFree === next.cell.isFree &&
         previous.isInCompleteLine === next.isInCompleteLine &&
         previous.geometry === next.geometry &&
+        previous.isEditable === next.isEditable &&
         previous.onToggle === next.onToggle &&
         previous.onEdit === next.onEdit
     );

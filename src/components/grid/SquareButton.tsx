@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { TICK_DURATION_MS } from '../../animations/durations';
 import { usePressScale } from '../../animations/usePressScale';
+import { setRevealed } from '../../animations/useRevealProgress';
 import type { GridCell } from '../../domain/grid';
 import { formatCellLabel } from '../../i18n/formatCell';
 import { translate } from '../../i18n/translate';
@@ -17,19 +19,31 @@ const MAX_TAP_DISTANCE = 12;
 
 interface SquareButtonProps extends PropsWithChildren {
     cell: GridCell;
+    /** A tap toggles this ink on the UI thread, ahead of the store and the render. */
+    inkProgress: SharedValue<number> | null;
     style: StyleProp<ViewStyle>;
     onPress(): void;
     onLongPress(): void;
 }
 
 /** The gestures and accessibility of one square. */
-export function SquareButton({ cell, style, onPress, onLongPress, children }: SquareButtonProps): ReactElement {
+export function SquareButton({
+    cell,
+    inkProgress,
+    style,
+    onPress,
+    onLongPress,
+    children,
+}: SquareButtonProps): ReactElement {
     const { style: pressStyle, setPressed } = usePressScale();
     const tap = Gesture.Tap()
         .withTestId(`tap-${cell.index}`)
         .maxDistance(MAX_TAP_DISTANCE)
         .onBegin(() => setPressed(true))
-        .onStart(() => scheduleOnRN(onPress))
+        .onStart(() => {
+            if (inkProgress) setRevealed(inkProgress, inkProgress.get() === 0, TICK_DURATION_MS);
+            scheduleOnRN(onPress);
+        })
         .onFinalize(() => setPressed(false));
     const longPress = Gesture.LongPress()
         .withTestId(`long-press-${cell.index}`)

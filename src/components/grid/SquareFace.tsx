@@ -36,12 +36,19 @@ function useFontScale(): number {
 
 /** Draws one square. It takes no input and is hidden from screen readers. */
 export function SquareFace(props: SquareFaceProps): ReactElement {
-    const { cell, geometry } = props;
-    const progress = useRevealProgress(cell.isDone, TICK_DURATION_MS);
+    return <SquareLayers {...props} inkProgress={useRevealProgress(props.cell.isDone, TICK_DURATION_MS)} />;
+}
+
+type SquareLayersProps = SquareFaceProps & { inkProgress: SharedValue<number> };
+
+/** A `SquareFace` whose ink the caller drives. */
+export function SquareLayers(props: SquareLayersProps): ReactElement {
+    const { cell, geometry, inkProgress } = props;
     return (
         <View aria-hidden style={[styles.face, { width: geometry.side, height: geometry.side }]}>
             <BaseLayer cell={cell} geometry={geometry} />
-            {cell.isDone && <DoneLayers {...props} progress={progress} />}
+            {!cell.isEmpty && <InkLayer geometry={geometry} inkProgress={inkProgress} />}
+            {cell.isDone && <DoneLayer {...props} />}
         </View>
     );
 }
@@ -71,43 +78,41 @@ function isSameBaseLayer(previous: BaseLayerProps, next: BaseLayerProps): boolea
     return shallow(getInputs(previous), getInputs(next));
 }
 
-/** The ink that spreads from the centre and covers the square, then the content in its done colour. */
-function DoneLayers({
-    cell,
+/** The done colour, spreading from the centre. It stays mounted, so it can start before React renders a tick. */
+const InkLayer = memo(function InkLayer({
     geometry,
-    isInCompleteLine,
-    progress,
-}: SquareFaceProps & { progress: SharedValue<number> }): ReactElement {
+    inkProgress,
+}: Pick<SquareLayersProps, 'geometry' | 'inkProgress'>): ReactElement {
     const palette = usePalette();
-    const fontScale = useFontScale();
     const isMotionReduced = useReducedMotion();
     const { side, cornerRadius } = geometry;
     const inkStyle = useAnimatedStyle(() => {
-        if (isMotionReduced) return { opacity: progress.get() };
+        const progress = inkProgress.get();
+        if (isMotionReduced) return { opacity: progress, borderRadius: cornerRadius };
         return {
-            borderRadius: interpolate(progress.get(), [0, 0.7, 1], [side / 2, side / 2, cornerRadius]),
-            transform: [{ scale: interpolate(progress.get(), [0, 0.8, 1], [0.3, 1, 1]) }],
+            opacity: progress > 0 ? 1 : 0,
+            borderRadius: interpolate(progress, [0, 0.7, 1], [side / 2, side / 2, cornerRadius]),
+            transform: [{ scale: interpolate(progress, [0, 0.8, 1], [0.3, 1, 1]) }],
         };
     });
-    const contentStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+    return <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: palette.done }, inkStyle]} />;
+});
+
+/** The content in its done colour, with the ring and the badge. */
+function DoneLayer({ cell, geometry, isInCompleteLine, inkProgress }: SquareLayersProps): ReactElement {
+    const palette = usePalette();
+    const fontScale = useFontScale();
+    const fadeStyle = useAnimatedStyle(() => ({ opacity: inkProgress.get() }));
+    const layerSide = geometry.side + BADGE_MARGIN;
     const shapes = [
         ...buildSquareContent(geometry, DONE_ORIGIN, cell, { color: getContentColor(palette, 'done'), fontScale }),
         ...(isInCompleteLine ? buildSquareRing(geometry, DONE_ORIGIN, palette) : []),
         ...(cell.isFree ? [] : buildCheckBadge(geometry, DONE_ORIGIN, palette)),
     ];
     return (
-        <>
-            <Animated.View
-                style={[
-                    StyleSheet.absoluteFill,
-                    { backgroundColor: palette.done, borderRadius: cornerRadius },
-                    inkStyle,
-                ]}
-            />
-            <Animated.View style={[styles.doneLayer, contentStyle]}>
-                <ShapeLayer shapes={shapes} width={side + BADGE_MARGIN} height={side + BADGE_MARGIN} />
-            </Animated.View>
-        </>
+        <Animated.View style={[styles.doneLayer, fadeStyle]}>
+            <ShapeLayer shapes={shapes} width={layerSide} height={layerSide} />
+        </Animated.View>
     );
 }
 

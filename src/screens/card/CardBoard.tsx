@@ -4,6 +4,7 @@ import { CardGrid } from '../../components/grid/CardGrid';
 import type { GridCell } from '../../domain/grid';
 import type { CardDocument } from '../../domain/types';
 import { useAppStore } from '../../hooks/appContext';
+import { useIsAllowed } from '../../hooks/usePlanAccess';
 import { translate } from '../../i18n/translate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -11,6 +12,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 export function CardBoard({ document, width }: { document: CardDocument; width: number }): ReactElement {
     const navigation = useAppNavigation();
     const store = useAppStore();
+    const isEditable = useIsAllowed({ type: 'editCard', cardId: document.card.id });
 
     const toggleSquare = useCallback(
         ({ square }: GridCell) => {
@@ -30,5 +32,13 @@ export function CardBoard({ document, width }: { document: CardDocument; width: 
         [store, navigation],
     );
 
-    return <CardGrid document={document} width={width} onToggle={toggleSquare} onEdit={editSquare} />;
+    return (
+        <CardGrid
+            isEditable={isEditable}
+            document={document}
+            width={width}
+            onToggle={toggleSquare}
+            onEdit={editSquare}
+        />
+    );
 }
