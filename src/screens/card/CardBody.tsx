@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/atoms/AppText';
@@ -8,7 +8,6 @@ import { getGridCells } from '../../domain/grid';
 import { hasEnded } from '../../domain/period';
 import { getProgress } from '../../domain/progress';
 import { isPurged } from '../../domain/tombstone';
-import type { CardDocument } from '../../domain/types';
 import { useAppState } from '../../hooks/appContext';
 import { useCardDocument } from '../../hooks/useCardDocument';
 import { useIsAllowed } from '../../hooks/usePlanAccess';
@@ -26,15 +25,11 @@ const RESERVED_HEIGHT = 400;
 
 /** The parts of the Card screen that depend on its squares. */
 export function CardBody({ cardId }: { cardId: string }): ReactElement | null {
-    // A tapped square's ink starts on the UI thread, so this render need not hold up the tick's frame.
-    const document = useDeferredValue(useCardDocument(cardId));
-    return document && !isPurged(document) ? <CardContent document={document} /> : null;
-}
-
-const CardContent = memo(function CardContent({ document }: { document: CardDocument }): ReactElement {
+    const document = useCardDocument(cardId);
     const { contentWidth, windowHeight, isCompact, isTablet } = useContentLayout();
-    const isEditable = useIsAllowed({ type: 'editCard', cardId: document.card.id });
+    const isEditable = useIsAllowed({ type: 'editCard', cardId });
     const today = useAppState((state) => state.today);
+    if (!document || isPurged(document)) return null;
 
     const gridWidth = isTablet ? Math.min(contentWidth, windowHeight - RESERVED_HEIGHT) : contentWidth;
     const progress = getProgress(document);
@@ -59,7 +54,7 @@ const CardContent = memo(function CardContent({ document }: { document: CardDocu
             )}
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({
     compactPanel: { paddingVertical: 10, gap: spacing.sm },

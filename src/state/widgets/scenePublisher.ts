@@ -51,12 +51,16 @@ export function createScenePublisher(
 
     async function publishScene(cardId: string): Promise<void> {
         const revisionKey = REVISION_KEY_PREFIX + cardId;
-        await installationStorage.remove(revisionKey);
+        const fileName = getSceneFileName(cardId);
         const document = findLiveDocument(store, cardId);
         const revision = getRevision(cardId);
-        if (!document || !revision) return writeQueue.remove(getSceneFileName(cardId));
-        await writeQueue.write(getSceneFileName(cardId), encodeNativeFile(buildSceneFile(document)));
-        if (revision === getRevision(cardId)) await installationStorage.write(revisionKey, revision);
+        const text = document && encodeNativeFile(buildSceneFile(document));
+        // MMKV removes the revision synchronously, so the file write starts after it and before the tick is rendered.
+        await Promise.all([
+            installationStorage.remove(revisionKey),
+            text ? writeQueue.write(fileName, text) : writeQueue.remove(fileName),
+        ]);
+        if (revision && revision === getRevision(cardId)) await installationStorage.write(revisionKey, revision);
     }
 
     async function publishScenes(cardIds: readonly string[]): Promise<void> {
