@@ -55,7 +55,7 @@ export function createScenePublisher(
         const document = findLiveDocument(store, cardId);
         const revision = getRevision(cardId);
         const text = document && encodeNativeFile(buildSceneFile(document));
-        // MMKV removes the revision synchronously, so the file write starts after it and before the tick is rendered.
+        // MMKV removes the revision synchronously, so the file write starts after the removal.
         await Promise.all([
             installationStorage.remove(revisionKey),
             text ? writeQueue.write(fileName, text) : writeQueue.remove(fileName),

@@ -89,9 +89,8 @@ export function createWidgetPublisher(context: ControllerContext, entitlementSto
     function start(): Unsubscribe {
         const subscriptions = [
             store.subscribeToDocuments((changes) => {
-                const cardIds = changes.map(({ document }) => document.card.id);
-                // Waiting for the snapshot's I/O lets React render a tick before its scene is laid out.
-                runTask(() => publishSnapshot().finally(() => scenes?.publishScenes(cardIds)));
+                runTask(publishSnapshot);
+                if (scenes) runTask(() => scenes.publishScenes(changes.map(({ document }) => document.card.id)));
             }),
             store.state.subscribe(handleStateChange),
             entitlementStore.subscribe(({ entitlement }, previous) => {
